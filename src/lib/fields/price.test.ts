@@ -1,0 +1,102 @@
+import { assert, constantFrom, array, integer, property, string } from 'fast-check';
+
+import cases from './cases/prices.json';
+import { MAX_PRICE_YEN, readPrice } from './price';
+
+const RUNS = { seed: 1, numRuns: 500 };
+
+test.each(cases)('$typed: $why', ({ typed, yen }) => {
+  expect(readPrice(typed)).toEqual(
+    yen === 'refuse' ? { ok: false, message: expect.any(String) } : { ok: true, value: yen },
+  );
+});
+
+test.each([
+  ['①5,400円', 5400],
+  ['49、980', 49980],
+  ['ゲーム機本体 49,980円', 49980],
+  ['5千円', 5000],
+  ['1万5千円', 15000],
+  ['4万9,980円', 49980],
+  ['Switch 2 49,980円', 49980],
+  ['コントローラー5,500円', 5500],
+  ['5,500円(税込) 5,000円(税抜)', 5500],
+  ['5,000円(税抜) 5,500円(税込)', 5500],
+  ['7,000円(税込7,700)', 7700],
+  ['5,500円（うち消費税500円）', 5500],
+  ['5,280円＋送料880円', 5280],
+  ['¥6,600 + ¥800 shipping', 6600],
+  ['¥6,600 shipping included', 6600],
+  ['Price - 5,000 yen', 5000],
+  ['5500 (税込)', 5500],
+])('%s is %i yen', (typed, yen) => {
+  expect(readPrice(typed)).toEqual({ ok: true, value: yen });
+});
+
+test.each([
+  ['$129', /not yen/],
+  ['129ドル', /not yen/],
+  ['CN¥500', /not yen/],
+  ['-500', /negative/],
+  ['ー500', /negative/],
+  ['¥-500', /negative/],
+  ['▲500円', /negative/],
+  ['8,800〜12,800円', /range/],
+  ['8800-12800', /range/],
+  ['5〜6万円', /range/],
+  ['8,800円〜', /range/],
+  ['5,400/5,940円', /more than one/],
+  ['A 5,400円 B 5,940円(税込)', /more than one/],
+  ['6,000円×2', /total/],
+  ['2個×6,000円', /total/],
+  ['5,000円+税', /before tax/],
+  ['5,000円（税別）', /before tax/],
+  ['送料880円', /fee/],
+  ['500円引き', /discount/],
+  ['286.5', /whole yen/],
+  ['.5', /whole yen/],
+  ['1.23456万円', /whole yen/],
+  ['49.000', /comma/],
+  ['49 980円', /out of place/],
+  ['¥49 98', /out of place/],
+  ['49,,980円', /out of place/],
+  ['1O,000円', /out of place/],
+  ['¥1e5', /out of place/],
+  ['¥5k', /amount alone/],
+  ['1万5', /amount alone/],
+  ['五万5000円', /amount alone/],
+  ['1BOX', /amount alone/],
+  ['1億円', /at most/],
+  ['価格未定', /blank/],
+])('%s is refused with its cause', (typed, cause) => {
+  expect(readPrice(typed)).toEqual({ ok: false, message: expect.stringMatching(cause) });
+});
+
+test('every allowed amount reads back, plain or as shops print it', () => {
+  assert(
+    property(integer({ min: 0, max: MAX_PRICE_YEN }), (yen) => {
+      const grouped = yen.toLocaleString('en-US');
+      for (const typed of [String(yen), grouped, `¥${grouped}`, `1BOX ${grouped}円（税込）`]) {
+        expect(readPrice(typed)).toEqual({ ok: true, value: yen });
+      }
+    }),
+    RUNS,
+  );
+});
+
+test('any text gives a whole amount within the limit, a blank or a cause', () => {
+  const pieces = constantFrom(...'0 1 59 980 , . 万 千 億 円 ¥ - 〜 ( ) 税込 税抜 送料 × e'.split(' '), ' ');
+  const isSound = (typed) => {
+    const reading = readPrice(typed);
+    if (!reading.ok) return reading.message.length > 0;
+    return (
+      reading.value === null ||
+      (Number.isInteger(reading.value) && reading.value >= 0 && reading.value <= MAX_PRICE_YEN)
+    );
+  };
+  assert(property(string({ unit: 'binary' }), isSound), RUNS);
+  assert(
+    property(array(pieces), (parts) => isSound(parts.join(''))),
+    RUNS,
+  );
+});
