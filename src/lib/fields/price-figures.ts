@@ -15,6 +15,8 @@ export type Figure = {
 
 const FIGURE =
   /((?:[¥\\]|JPY|JP¥) ?)?(\d+(?:[,.]\d+)*(?: ?[億万千](?:\d+(?:[,.]\d+)*)?){0,3})( ?(?:円|えん|yen\b|JPY\b|¥(?! ?\d)))?/gi;
+const OTHER_CURRENCY =
+  /[$€£₩￦￡฿₹₱¢]|(?:^|[^a-z])(?:USD|EUR|GBP|CNY|RMB|CN¥|KRW|TWD|NTD|HKD|SGD|AUD|CAD|CHF|THB|dollars?|euros?|pounds?|yuan)(?![a-z])|\d[ 万千]?(?:米?ドル|ユーロ|ポンド|ウォン|人民元|元|원|won\b)/i;
 const CONTEXT_LENGTH = 24;
 
 const WITH_TAX =
@@ -45,6 +47,10 @@ export function plainPriceText(text: string): string {
     .replace(/(\d)[、､](?=\d)/g, '$1,')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+export function namesOtherCurrency(text: string): boolean {
+  return OTHER_CURRENCY.test(text);
 }
 
 function kindOf(before: string, after: string, nextIsAmount: boolean, isFirst: boolean): Figure['kind'] {

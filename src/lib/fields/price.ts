@@ -1,4 +1,4 @@
-import { type Figure, findFigures, plainPriceText } from './price-figures';
+import { type Figure, findFigures, namesOtherCurrency, plainPriceText } from './price-figures';
 import type { Reading } from './reading';
 
 export const MAX_PRICE_YEN = 9_999_999;
@@ -20,8 +20,6 @@ const CAUSES = {
 } as const;
 type Cause = keyof typeof CAUSES;
 
-const OTHER_CURRENCY =
-  /[$€£₩￦￡฿₹₱¢]|(?:^|[^a-z])(?:USD|EUR|GBP|CNY|RMB|CN¥|KRW|TWD|NTD|HKD|SGD|AUD|CAD|CHF|THB|dollars?|euros?|pounds?|yuan)(?![a-z])|\d[ 万千]?(?:米?ドル|ユーロ|ポンド|ウォン|人民元|元|원|won\b)/i;
 const WORDS_BESIDE_BARE_NUMBER =
   /税込み?|販売|価格|定価|金額|料金|代金|お?値段|合計|各|約|price|total|each|tax|incl(?:uded|uding)?|[\s:()[\]【】@.,。-]/gi;
 const MULTIPLIERS = [
@@ -97,7 +95,7 @@ export function readPrice(typed: string): Reading<number | null> {
   if (text === '') return { ok: true, value: null };
   const figures = findFigures(text);
   if (figures.length === 0) return refuse('noAmount');
-  if (OTHER_CURRENCY.test(text)) return refuse('currency');
+  if (namesOtherCurrency(text)) return refuse('currency');
 
   const stated = figures.length === 1 ? figures : figures.filter(isAmount);
   const amounts = stated.filter(({ kind }) => kind !== 'extra');
