@@ -41,14 +41,14 @@ const isoOf = (moment: Moment | null): string | null => moment && new Date(momen
 const sourceOf = (moment: Moment | null): NoticeDate | null =>
   moment && { words: moment.words, timeGiven: moment.timeGiven };
 
-function isTooLong(text: string): boolean {
+export function isNoticeTooLong(text: string): boolean {
   // A code point takes at most two units, so a huge paste is turned away without being counted.
   return text.length > MAX_NOTICE_LENGTH * 2 || Array.from(text.trim()).length > MAX_NOTICE_LENGTH;
 }
 
 /** Reads a pasted post, page or mail. A field that the text leaves in doubt stays null. */
 export function readNotice(text: string, nowMs: number): Notice {
-  if (isTooLong(text)) return { ...NOTHING_FOUND };
+  if (isNoticeTooLong(text)) return { ...NOTHING_FOUND };
   const lines = splitLines(text);
   const kind = kindOfNotice(lines);
   if (kind.subject === 'unrelated') return { ...NOTHING_FOUND };

@@ -1,0 +1,27 @@
+export const CONSENTS = ['unanswered', 'yes', 'no'] as const;
+export type Consent = (typeof CONSENTS)[number];
+
+export type CoarseContext = { platform: string; appVersion: string; language: string };
+
+declare const built: unique symbol;
+
+/** All that an ad source may learn. Only `buildAdRequest` can make one. */
+export type AdRequest = Readonly<Partial<CoarseContext> & { advertisingId?: string; [built]: true }>;
+
+/** The device's side of tracking. No call rejects. */
+export type Tracking = {
+  /** The iOS prompt. Null elsewhere: those systems answer "granted" without asking, which is not consent. */
+  systemPrompt: { read(): Promise<Consent>; ask(): Promise<Consent> } | null;
+  identifier(): string | null;
+  context(): CoarseContext;
+};
+
+const ALL_ZERO = /^[0-]*$/;
+
+export function buildAdRequest(consent: Consent, tracking: Tracking): AdRequest {
+  if (consent === 'unanswered') return Object.freeze({}) as AdRequest;
+  const { platform, appVersion, language } = tracking.context();
+  const advertisingId = consent === 'yes' ? tracking.identifier() : null;
+  const identity = advertisingId && !ALL_ZERO.test(advertisingId) ? { advertisingId } : {};
+  return Object.freeze({ platform, appVersion, language, ...identity }) as AdRequest;
+}

@@ -1,0 +1,24 @@
+import { SECOND } from '../time/spans';
+import type { AdRequest } from './ad-request';
+
+export type Ad = { headline: string; detail: string };
+
+/** Null is a refusal. A source may also reject, throw or never answer. */
+export type AdSource = { load(request: AdRequest): Promise<Ad | null> };
+
+export const AD_BEHAVIOURS = ['answers', 'slow', 'refuses', 'throws'] as const;
+export type AdBehaviour = (typeof AD_BEHAVIOURS)[number];
+
+const PLACEHOLDER: Ad = { headline: 'Your ad could be here', detail: 'A placeholder. Nothing was sent.' };
+const SLOW_ANSWER = 5 * SECOND;
+
+/** Makes no request of any kind. */
+export function createPlaceholderSource(behaviour: AdBehaviour): AdSource {
+  return {
+    async load() {
+      if (behaviour === 'throws') throw new Error('The ad source was set to fail.');
+      if (behaviour === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_ANSWER));
+      return behaviour === 'refuses' ? null : PLACEHOLDER;
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { instantSchema } from '../time/instant';
+
+export const STATUSES = ['interested', 'applied', 'won', 'lost'] as const;
+export type Status = (typeof STATUSES)[number];
+
+/** The stored shape. Limits belong to the form: a stored record is never refused for being long. */
+export const entrySchema = z.object({
+  id: z.string().min(1),
+  name: z.string().min(1),
+  categoryId: z.string().min(1),
+  storeName: z.string().nullable(),
+  url: z.string().nullable(),
+  priceYen: z.int().nonnegative().nullable(),
+  deadlineAt: instantSchema.nullable(),
+  announceAt: instantSchema.nullable(),
+  status: z.enum(STATUSES),
+  resultAt: instantSchema.nullable(),
+  memo: z.string().nullable(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Entry = z.infer<typeof entrySchema>;
+
+export type EntryDates = Pick<Entry, 'status' | 'deadlineAt' | 'announceAt'>;
+export type DateKind = 'deadline' | 'announce';
+
+/** Which date an entry is waiting for, whether or not that date is known. */
+export function awaitedKind(status: Status): DateKind | null {
+  if (status === 'interested') return 'deadline';
+  return status === 'applied' ? 'announce' : null;
+}
+
+export function awaitedMs(entry: EntryDates): number | null {
+  const kind = awaitedKind(entry.status);
+  const instant = kind && (kind === 'deadline' ? entry.deadlineAt : entry.announceAt);
+  return instant ? Date.parse(instant) : null;
+}
+
+/** Entries are never changed in place, so what is derived from one holds for as long as it exists. */
+export function oncePerEntry<T>(derive: (entry: Entry) => T): (entry: Entry) => T {
+  const derived = new WeakMap<Entry, T>();
+  return (entry) => {
+    if (!derived.has(entry)) derived.set(entry, derive(entry));
+    return derived.get(entry) as T;
+  };
+}

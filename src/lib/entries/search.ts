@@ -1,0 +1,25 @@
+import { categoryOf, type Category } from '../categories/category';
+import { linkHost } from '../fields/link';
+import { matchKey } from '../fields/text';
+import { oncePerEntry, type Entry, type Status } from './entry';
+
+export type EntryFilter = { query: string; status: Status | null; categoryId: string | null };
+
+export const NO_FILTER: EntryFilter = { query: '', status: null, categoryId: null };
+
+// Joined by a character that no query holds, so that a match never spans two fields.
+const searchText = oncePerEntry(({ name, storeName, memo, url }) =>
+  matchKey([name, storeName, memo, url && linkHost(url)].join('\u0000')),
+);
+
+/** Every word of the query must occur in the name, the store, the memo or the link's host. */
+export function filterEntries(entries: Entry[], filter: EntryFilter, categories: Category[]): Entry[] {
+  const words = filter.query.split(/\s+/).map(matchKey).filter(Boolean);
+  if (!words.length && !filter.status && !filter.categoryId) return entries;
+  return entries.filter(
+    (entry) =>
+      (!filter.status || entry.status === filter.status) &&
+      (!filter.categoryId || categoryOf(categories, entry.categoryId).id === filter.categoryId) &&
+      words.every((word) => searchText(entry).includes(word)),
+  );
+}

@@ -1,0 +1,38 @@
+import { groupDigits } from './wording';
+
+const INVISIBLE = '\\u200b\\u200c\\u200e\\u200f\\u2060\\ufeff';
+const BLANK = new RegExp(`[\\s${INVISIBLE}]`);
+const IGNORED_IN_MATCHING = new RegExp(`[\\s${INVISIBLE}]+`, 'g');
+const KATAKANA = /[ァ-ヶ]/g;
+const KATAKANA_TO_HIRAGANA = 0x60;
+const LATIN_ACCENTS = /[\u0300-\u036f]/g;
+
+/** Trims the invisible characters that copying leaves behind, as well as white space. */
+export function trimText(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && BLANK.test(text.charAt(start))) start += 1;
+  while (end > start && BLANK.test(text.charAt(end - 1))) end -= 1;
+  return text.slice(start, end);
+}
+
+/** Limits count code points, so that an emoji or a rare kanji is not counted twice. */
+export function lengthOf(text: string): number {
+  return [...trimText(text)].length;
+}
+
+export function lengthProblem(text: string, limit: number): string | null {
+  const length = lengthOf(text);
+  return length > limit ? `Use ${groupDigits(limit)} characters or fewer. This has ${groupDigits(length)}.` : null;
+}
+
+/** Text as compared in search and suggestions: blind to case, width, accents, spacing and kana script. */
+export function matchKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(LATIN_ACCENTS, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(IGNORED_IN_MATCHING, '')
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+}

@@ -1,0 +1,28 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+
+import { MINUTE } from './spans';
+
+/** Stored instants all have one spelling (UTC, with milliseconds), so that they sort as text. */
+export const instantSchema = z.iso.datetime({ precision: 3 });
+
+/** The time of a date whose day alone is known. Late in the day, it neither rings at midnight nor reads overdue. */
+export const DAY_ONLY = { hour: 23, minute: 59 } as const;
+
+export function toInstant(ms: number): string {
+  return new Date(ms).toISOString();
+}
+
+/** Pickers can keep stray seconds, which would make two times that look equal compare unequal. */
+export function toMinuteInstant(ms: number): string {
+  return toInstant(Math.floor(ms / MINUTE) * MINUTE);
+}
+
+export function dayOnlyInstant(ms: number): string {
+  return toMinuteInstant(DateTime.fromMillis(ms).set(DAY_ONLY).toMillis());
+}
+
+export function atClockTime(ms: number, clockTime: string): number {
+  const [hour, minute] = clockTime.split(':').map(Number);
+  return DateTime.fromMillis(ms).set({ hour, minute, second: 0, millisecond: 0 }).toMillis();
+}
