@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { CONSENTS } from '../ads/ad-request';
+import { BUILT_IN_CATEGORIES, categoryListSchema } from '../categories/category';
+import { entitlementSchema, NEVER_SUBSCRIBED } from '../premium/entitlement';
+import { DEFAULT_REMINDER_SETTINGS, reminderSettingsSchema } from '../reminders/settings';
+import { instantSchema } from '../time/instant';
+
+export const CARD_THEMES = ['red', 'gold', 'mono'] as const;
+export type CardTheme = (typeof CARD_THEMES)[number];
+
+/** The records of which there is one each. Each is stored under its name. */
+export const PREFERENCE_SCHEMAS = {
+  categories: categoryListSchema,
+  reminderSettings: reminderSettingsSchema,
+  entitlement: entitlementSchema,
+  cardPrefs: z.object({ theme: z.enum(CARD_THEMES) }),
+  /** The tracking switch, where the system has no prompt of its own. */
+  adConsent: z.enum(CONSENTS),
+  /** What the user has been asked or told, so that it happens once. */
+  prompts: z.object({
+    notificationsAsked: z.boolean(),
+    exactAlarmsOffered: z.boolean(),
+    lapseSeenFor: instantSchema.nullable(),
+  }),
+};
+export type PreferenceName = keyof typeof PREFERENCE_SCHEMAS;
+export type Preferences = { [Name in PreferenceName]: z.infer<(typeof PREFERENCE_SCHEMAS)[Name]> };
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  categories: BUILT_IN_CATEGORIES,
+  reminderSettings: DEFAULT_REMINDER_SETTINGS,
+  entitlement: NEVER_SUBSCRIBED,
+  cardPrefs: { theme: 'red' },
+  adConsent: 'unanswered',
+  prompts: { notificationsAsked: false, exactAlarmsOffered: false, lapseSeenFor: null },
+};

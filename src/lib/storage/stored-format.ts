@@ -1,0 +1,42 @@
+import { draftSchema, type Draft } from '../entries/draft';
+import { entrySchema, type Entry } from '../entries/entry';
+import { DEFAULT_PREFERENCES, PREFERENCE_SCHEMAS, type PreferenceName, type Preferences } from './preferences';
+
+export const FORMAT_VERSION = 1;
+
+const PREFIX = 'lottery:';
+export const FORMAT_KEY = `${PREFIX}format`;
+const ENTRY_PREFIX = `${PREFIX}entry:`;
+const DRAFT_PREFIX = `${PREFIX}draft:`;
+
+export const entryKey = (id: string): string => ENTRY_PREFIX + id;
+export const draftKey = (id: string): string => DRAFT_PREFIX + id;
+export const preferenceKey = (name: PreferenceName): string => PREFIX + name;
+export const isRecordKey = (key: string): boolean => key.startsWith(PREFIX) && key !== FORMAT_KEY;
+
+export type StoredData = { entries: Entry[]; drafts: Draft[]; preferences: Preferences; damaged: string[] };
+
+const isPreferenceName = (name: string): name is PreferenceName => Object.hasOwn(PREFERENCE_SCHEMAS, name);
+
+function underOwnKey<T extends { id: string }>(record: T, key: string, keyOf: (id: string) => string): T {
+  if (keyOf(record.id) !== key) throw new Error('The record is filed under another id.');
+  return record;
+}
+
+/** Checks each record by itself, so that a damaged one costs no other. */
+export function decodeRecords(values: Map<string, string>): StoredData {
+  const data: StoredData = { entries: [], drafts: [], preferences: { ...DEFAULT_PREFERENCES }, damaged: [] };
+  values.forEach((text, key) => {
+    const name = key.slice(PREFIX.length);
+    try {
+      const json: unknown = JSON.parse(text);
+      if (key.startsWith(ENTRY_PREFIX)) data.entries.push(underOwnKey(entrySchema.parse(json), key, entryKey));
+      else if (key.startsWith(DRAFT_PREFIX)) data.drafts.push(underOwnKey(draftSchema.parse(json), key, draftKey));
+      else if (isPreferenceName(name))
+        Object.assign(data.preferences, { [name]: PREFERENCE_SCHEMAS[name].parse(json) });
+    } catch {
+      data.damaged.push(key);
+    }
+  });
+  return data;
+}
