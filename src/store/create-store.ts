@@ -1,0 +1,24 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+
+import type { Services } from '../lib/services';
+import { createRecordStore } from '../lib/storage/record-store';
+import { takeTurns } from '../lib/take-turns';
+import { dataReducer } from './data-reducer';
+import { reminderListener } from './reminder-listener';
+import { sessionReducer } from './session-slice';
+import type { AppDispatch, RootState, Toolkit } from './types';
+
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+
+export function createAppStore(services: Services): AppStore {
+  const extraArgument: Toolkit = { ...services, records: createRecordStore(services.storage), inTurn: takeTurns() };
+  return configureStore({
+    reducer: { data: dataReducer, session: sessionReducer },
+    // The development checks walk every entry on every action, and the dev tools would carry entries off the device.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
+        reminderListener(services),
+      ),
+    devTools: false,
+  });
+}

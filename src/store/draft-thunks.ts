@@ -1,0 +1,28 @@
+import type { Draft } from '../lib/entries/draft';
+import { draftKey } from '../lib/storage/stored-format';
+import { commit, done, type Outcome } from './commit';
+import { draftDropped, draftKept } from './events';
+import type { Thunk } from './types';
+
+/** A step of a commit: makes storage hold what state now holds, so that a write still queued cannot revive a draft. */
+function storeDraft(id: string): Thunk<Promise<Outcome>> {
+  return async (_dispatch, getState, { records }) => {
+    const draft = getState().data.drafts.find((each) => each.id === id);
+    return done(await (draft ? records.write([[draftKey(id), draft]]) : records.remove(draftKey(id))));
+  };
+}
+
+export function keepDraft(draft: Draft): Thunk<Promise<Outcome>> {
+  return (dispatch) => {
+    dispatch(draftKept(draft));
+    return dispatch(commit(storeDraft(draft.id)));
+  };
+}
+
+export function dropDraft(id: string): Thunk<Promise<Outcome>> {
+  return async (dispatch, getState) => {
+    if (!getState().data.drafts.some((draft) => draft.id === id)) return done(undefined);
+    dispatch(draftDropped(id));
+    return dispatch(commit(storeDraft(id)));
+  };
+}
