@@ -1,0 +1,1 @@
+export { openSettings as openSystemSettings, openURL as openInBrowser } from 'expo-linking';

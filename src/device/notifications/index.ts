@@ -1,0 +1,3 @@
+export { notificationPermission } from './permission';
+export { scheduler } from './scheduler';
+export { watchReminders } from './taps';

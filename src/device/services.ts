@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { createPlaceholderSource } from '../lib/ads/ad-source';
+import { NO_STORE } from '../lib/premium/billing';
+import { createTestStore } from '../lib/premium/test-store';
+import type { Services } from '../lib/services';
+import { tracking } from './ad-tracking';
+import { isOnline } from './network';
+import { notificationPermission, scheduler } from './notifications';
+
+const now = (): number => Date.now();
+
+// The bundler reduces this to one of the two words, which lets a check read the answer off a finished bundle.
+const BILLING = __DEV__ || process.env.EXPO_PUBLIC_TEST_STORE === '1' ? 'billing:test-store' : 'billing:none';
+
+/** The one place where the device is plugged in. */
+export function createServices(): Services {
+  const testStore = BILLING.endsWith('none') ? null : createTestStore({ storage: AsyncStorage, now, isOnline });
+  return {
+    now,
+    newId: randomUUID,
+    storage: AsyncStorage,
+    billing: testStore ?? NO_STORE,
+    testStore,
+    scheduler,
+    notificationPermission,
+    adSource: createPlaceholderSource,
+    tracking,
+  };
+}
