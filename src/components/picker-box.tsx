@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+
+import { size, space } from '../design-tokens';
+import { AppText } from './app-text';
+import { fieldBox } from './field-box';
+import { Glyph } from './glyph';
+
+type Props = {
+  spokenAs: string;
+  glyph: LucideIcon;
+  /** Null shows "Not set". */
+  text: string | null;
+  isOpen: boolean;
+  isInvalid?: boolean;
+  onPress: () => void;
+  after?: ReactNode;
+};
+
+/** Looks like an input, and opens a picker. */
+export function PickerBox({ spokenAs, glyph, text, isOpen, isInvalid, onPress, after }: Props): ReactElement {
+  const shown = text ?? 'Not set';
+  // A browser allows no value on a button.
+  const spokenValue = Platform.OS === 'web' ? { 'aria-description': shown } : { 'aria-valuetext': shown };
+  return (
+    <View style={[fieldBox.box, isOpen && fieldBox.focused, isInvalid && fieldBox.invalid]}>
+      <Pressable
+        role="button"
+        aria-label={spokenAs}
+        aria-expanded={isOpen}
+        {...spokenValue}
+        onPress={() => onPress()}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      >
+        <Glyph of={glyph} points={18} />
+        <AppText kind="input" colour={text ? 'ink' : 'quiet'}>
+          {shown}
+        </AppText>
+      </Pressable>
+      {after}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+  pressed: { opacity: 0.6 },
+});
