@@ -1,0 +1,1 @@
+export { ActivePage as default } from '../../components/lists/active-page';

@@ -1,0 +1,1 @@
+export { StatsPage as default } from '../../components/stats/stats-page';

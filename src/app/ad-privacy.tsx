@@ -1,0 +1,1 @@
+export { AdPrivacyPage as default } from '../components/settings/ad-privacy-page';

@@ -1,0 +1,1 @@
+export { DetailPage as default } from '../../components/detail/detail-page';

@@ -1,0 +1,1 @@
+export { PaywallPage as default } from '../components/premium/paywall-page';

@@ -1,0 +1,1 @@
+export { WinCardPage as default } from '../../components/win-card/win-card-page';

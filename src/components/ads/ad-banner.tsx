@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, outline, palette, space } from '../../design-tokens';
+import type { Ad } from '../../lib/ads/ad-source';
+import { AppText } from '../app-text';
+import { Badge } from '../badge';
+import { LineUp } from '../line-up';
+
+/** Null holds the space. The same lines are laid out either way, so the height is the same at any text size. */
+export function AdBanner({ ad }: { ad: Ad | null }): ReactElement {
+  return (
+    <LineUp
+      role="region"
+      accessible
+      aria-label="Advertisement"
+      accessibilityHint={ad?.headline}
+      aria-busy={!ad}
+      style={styles.banner}
+    >
+      <Badge text="Ad" fill="yellowWash" />
+      <View style={styles.words}>
+        <AppText kind="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {ad ? ad.headline : '\u00a0'}
+        </AppText>
+        <AppText kind="tag" colour="quiet" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {ad ? ad.detail : '\u00a0'}
+        </AppText>
+      </View>
+    </LineUp>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    ...outline.fine,
+    minHeight: 50,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.control,
+    backgroundColor: palette.sheet,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { useEffect, useMemo } from 'react';
+import { AppState, Keyboard, type ScrollViewProps, type ViewProps } from 'react-native';
+
+import { watchConnection } from '../../device/network';
+import type { Tracking } from '../../lib/ads/ad-request';
+import type { AdSource } from '../../lib/ads/ad-source';
+import { createBannerMachine, type BannerConditions, type BannerMachine } from '../../lib/ads/banner-machine';
+
+export type Banner = {
+  machine: BannerMachine;
+  /** For the view that holds both the list and the banner. */
+  touchEvents: Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'>;
+  scrollEvents: Pick<ScrollViewProps, 'onScroll' | 'onScrollBeginDrag' | 'onScrollEndDrag'>;
+};
+
+type Facts = Pick<BannerConditions, 'isFree' | 'isInSight' | 'switchConsent'>;
+
+function createBanner(source: AdSource, tracking: Tracking): Banner {
+  const machine = createBannerMachine(source, tracking);
+  const down = (): void => machine.touch(true);
+  const up = (): void => machine.touch(false);
+  return {
+    machine,
+    touchEvents: { onTouchStart: down, onTouchEnd: up, onTouchCancel: up },
+    // A phone cancels the touch when it becomes a drag, though the finger is still down.
+    scrollEvents: { onScroll: machine.scrolled, onScrollBeginDrag: down, onScrollEndDrag: up },
+  };
+}
+
+/** Feeds the banner's machine with the state of the app and the device. */
+export function useBanner(
+  source: AdSource,
+  tracking: Tracking,
+  { isFree, isInSight, switchConsent }: Facts,
+): Banner {
+  const banner = useMemo(() => createBanner(source, tracking), [source, tracking]);
+  const { update } = banner.machine;
+
+  useEffect(() => update({ isFree, isInSight, switchConsent }), [update, isFree, isInSight, switchConsent]);
+
+  useEffect(() => {
+    update({ isAppActive: AppState.currentState === 'active' });
+    const stopWatching = watchConnection((isOnline) => update({ isOnline }));
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => update({ isAppActive: state === 'active' })),
+      Keyboard.addListener('keyboardDidShow', () => update({ isKeyboardUp: true })),
+      Keyboard.addListener('keyboardDidHide', () => update({ isKeyboardUp: false })),
+    ];
+    return () => {
+      stopWatching();
+      subscriptions.forEach((subscription) => subscription.remove());
+      update({ isAppActive: false });
+    };
+  }, [update]);
+
+  return banner;
+}

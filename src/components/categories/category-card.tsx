@@ -1,0 +1,94 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { OTHER_ID, type Category } from '../../lib/categories/category';
+import { counted } from '../../lib/fields/wording';
+import { moveCategory, removeCategory } from '../../store/category-thunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAllEntries, selectCategory } from '../../store/selectors';
+import { AppText } from '../app-text';
+import { Card } from '../card';
+import { GlyphButton } from '../glyph-button';
+import { LineUp } from '../line-up';
+import { QuestionDialog } from '../question-dialog';
+import { showIfRefused, showProblem } from '../toasts';
+import { RenameDialog } from './rename-dialog';
+
+type Props = { category: Category; position: number; count: number };
+
+export function CategoryCard({ category, position, count }: Props): ReactElement {
+  const { id, name } = category;
+  const dispatch = useAppDispatch();
+  const entries = useAppSelector(selectAllEntries);
+  const otherName = useAppSelector((state) => selectCategory(state, OTHER_ID).name);
+  const entryCount = useMemo(() => entries.filter((entry) => entry.categoryId === id).length, [entries, id]);
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const close = (): void => setDialog(null);
+
+  async function move(step: -1 | 1): Promise<void> {
+    const outcome = await dispatch(moveCategory(id, step));
+    if (outcome.ok) AccessibilityInfo.announceForAccessibility(`${name}, now ${position + step} of ${count}`);
+    else showProblem(outcome.message);
+  }
+
+  const entriesText = counted(entryCount, 'entry', 'entries');
+  return (
+    <Card testID="category">
+      <LineUp wraps>
+        <View style={styles.words}>
+          <AppText kind="strong">{name}</AppText>
+          <AppText kind="small" colour="quiet">
+            {entriesText}
+          </AppText>
+        </View>
+        <View style={styles.buttons}>
+          <GlyphButton
+            glyph={ArrowUp}
+            spokenAs={`Move ${name} up`}
+            disabled={position === 1}
+            onPress={() => void move(-1)}
+            bare
+          />
+          <GlyphButton
+            glyph={ArrowDown}
+            spokenAs={`Move ${name} down`}
+            disabled={position === count}
+            onPress={() => void move(1)}
+            bare
+          />
+          <GlyphButton glyph={Pencil} spokenAs={`Rename ${name}`} onPress={() => setDialog('rename')} bare />
+          <GlyphButton
+            glyph={Trash}
+            spokenAs={`Delete ${name}`}
+            disabled={id === OTHER_ID}
+            onPress={() => setDialog('delete')}
+            bare
+          />
+        </View>
+      </LineUp>
+      {dialog === 'rename' && <RenameDialog category={category} onClose={close} />}
+      {dialog === 'delete' && (
+        <QuestionDialog
+          question={`Delete “${name}”?`}
+          consequence={entryCount ? `${entriesText} will move to “${otherName}”.` : 'No entries use it.'}
+          yes="Delete"
+          isDangerous
+          onYes={() => {
+            close();
+            void showIfRefused(dispatch(removeCategory(id)));
+          }}
+          onNo={close}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+});

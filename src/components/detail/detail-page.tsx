@@ -1,0 +1,64 @@
+import { useLocalSearchParams } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+
+import type { DateKind, Entry } from '../../lib/entries/entry';
+import { dateText } from '../../lib/entries/entry-text';
+import { momentText } from '../../lib/time/labels';
+import { useAppSelector } from '../../store/hooks';
+import { selectEntry, selectNow } from '../../store/selectors';
+import { ActionButton } from '../action-button';
+import { Card } from '../card';
+import { useAddEntry } from '../editor/use-add-entry';
+import { FactLine } from '../fact-line';
+import { MissingPage } from '../frame/missing-page';
+import { StackPage } from '../frame/stack-page';
+import { GlyphButton } from '../glyph-button';
+import { goBack, openEditor } from '../navigation';
+import { ReminderOutlook } from '../reminders/reminder-outlook';
+import { DeleteEntry } from './delete-entry';
+import { LinkSection } from './link-section';
+import { MemoSection } from './memo-section';
+import { NextStepBar } from './next-step-bar';
+import { SummaryCard } from './summary-card';
+import { useVisit } from './use-visit';
+
+function EntryDetail({ entry }: { entry: Entry }): ReactElement {
+  const { id, name, url, memo, status, deadlineAt, announceAt, resultAt } = entry;
+  const nowMs = useAppSelector(selectNow);
+  const addEntry = useAddEntry();
+  const visit = useVisit();
+  const textOf = (kind: DateKind, instant: string | null): string | null =>
+    instant && dateText(kind, Date.parse(instant), nowMs);
+  return (
+    <StackPage
+      title="Lottery"
+      corner={<GlyphButton glyph={Pencil} spokenAs="Edit" onPress={() => openEditor({ id })} />}
+      footer={<NextStepBar entry={entry} isBackFromPage={visit.hasReturned} onAnswered={visit.forget} />}
+    >
+      <SummaryCard entry={entry} />
+      <Card>
+        <FactLine label="Store" value={entry.storeName} />
+        {entry.priceYen === null && <FactLine label="Price" value={null} />}
+        <FactLine label="Deadline" value={textOf('deadline', deadlineAt)} />
+        <FactLine label="Announcement" value={textOf('announce', announceAt)} />
+        {resultAt && <FactLine label="Result recorded" value={momentText(Date.parse(resultAt), nowMs)} />}
+      </Card>
+      <ReminderOutlook id={id} status={status} deadlineAt={deadlineAt} announceAt={announceAt} />
+      {url && <LinkSection url={url} onOpen={() => visit.open(url)} />}
+      {memo && <MemoSection memo={memo} />}
+      <ActionButton title="Copy for another store" glyph={CopyPlus} fill="sheet" onPress={() => addEntry(id)} />
+      <DeleteEntry id={id} name={name} onDeleted={goBack} />
+    </StackPage>
+  );
+}
+
+export function DetailPage(): ReactElement | null {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useAppSelector((state) => selectEntry(state, id));
+  // An entry deleted from here stays on show while the screen slides away, rather than flash "not found".
+  const [lastSeen, setLastSeen] = useState(entry);
+  if (entry && entry !== lastSeen) setLastSeen(entry);
+  return lastSeen?.id === id ? <EntryDetail key={id} entry={lastSeen} /> : <MissingPage />;
+}

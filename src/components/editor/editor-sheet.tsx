@@ -1,0 +1,88 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useFocusEffect } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corner, outline, palette, space } from '../../design-tokens';
+import { AppText } from '../app-text';
+import { GlyphButton } from '../glyph-button';
+import { LineUp } from '../line-up';
+import { InputKind } from '../text-box';
+import { SHEET_INPUT } from './sheet-input';
+
+type Props = {
+  title: string;
+  onOpened: () => void;
+  /** Called for every way of closing. Returns whether the sheet is really going. */
+  onCloseWanted: () => boolean;
+  children: ReactNode;
+};
+
+const FULL_HEIGHT = ['100%'];
+
+/** A plain sheet in a transparent route: there is no present or dismiss call to get stuck. */
+export function EditorSheet({ title, onOpened, onCloseWanted, children }: Props): ReactElement {
+  const sheet = useRef<BottomSheet>(null);
+  const { top } = useSafeAreaInsets();
+
+  useFocusEffect(
+    useCallback(() => {
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        onCloseWanted();
+        return true;
+      });
+      return () => back.remove();
+    }, [onCloseWanted]),
+  );
+
+  return (
+    <View style={styles.fill} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onCloseWanted}>
+      <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onCloseWanted} />
+      <BottomSheet
+        ref={sheet}
+        snapPoints={FULL_HEIGHT}
+        topInset={top + space.xl}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        // Only the handle drags, or the form and its pickers would fight the sheet for each swipe.
+        enableContentPanningGesture={false}
+        // Shortens the content by the keyboard's height. Android's window does not resize when edge to edge.
+        keyboardBehavior="extend"
+        // Left on, these make the sheet one element, and a screen reader cannot reach the fields.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Paper}
+        handleComponent={Handle}
+        onChange={(index) => index === 0 && onOpened()}
+        onClose={() => onCloseWanted() || sheet.current?.expand()}
+      >
+        <LineUp spread style={styles.heading}>
+          <AppText kind="title" role="heading">
+            {title}
+          </AppText>
+          <GlyphButton glyph={X} spokenAs="Close" onPress={onCloseWanted} />
+        </LineUp>
+        <InputKind value={SHEET_INPUT}>{children}</InputKind>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const Paper = (): ReactElement => <View style={styles.paper} />;
+const Handle = (): ReactElement => (
+  <View style={styles.handle}>
+    <View style={styles.grip} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  paper: { ...StyleSheet.absoluteFill, ...outline.bold, borderRadius: corner.card, backgroundColor: palette.sheet },
+  handle: { alignItems: 'center', paddingVertical: space.sm },
+  grip: { width: 40, height: 4, borderRadius: corner.round, backgroundColor: palette.line },
+  heading: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

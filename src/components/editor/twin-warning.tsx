@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { EntryForm } from '../../lib/entries/entry-form';
+import { entriesAtStore, twinByLink, twinByName } from '../../lib/entries/twins';
+import { useAppSelector } from '../../store/hooks';
+import { selectAllEntries } from '../../store/selectors';
+import { Callout } from '../callout';
+import { useTypedLink } from './use-typed-link';
+
+/** Warns, without blocking, that another entry looks like the same lottery. */
+export function TwinWarning({ id }: { id: string }): ReactElement | null {
+  const entries = useAppSelector(selectAllEntries);
+  const others = useMemo(() => entries.filter((entry) => entry.id !== id), [entries, id]);
+  const url = useDeferredValue(useTypedLink());
+  const name = useDeferredValue(useWatch<EntryForm, 'name'>({ name: 'name' }));
+  const storeName = useDeferredValue(useWatch<EntryForm, 'storeName'>({ name: 'storeName' }));
+
+  const byLink = useMemo(() => (url ? twinByLink(url, others) : undefined), [url, others]);
+  const atStore = useMemo(() => entriesAtStore(storeName, others), [storeName, others]);
+  const twin = byLink ?? twinByName(name, atStore);
+  if (!twin) return null;
+  return (
+    <Callout
+      mood="waiting"
+      glyph={Copy}
+      message={`“${twin.name}” (${twin.status}) has the same ${byLink ? 'link' : 'name and store'}. Applying twice can void both.`}
+      actions={[
+        { title: 'Show it', onPress: () => router.push({ pathname: '/entry/[id]', params: { id: twin.id } }) },
+      ]}
+    />
+  );
+}

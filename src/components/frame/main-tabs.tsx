@@ -1,0 +1,83 @@
+import { TabList, Tabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from 'expo-router/ui';
+import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Settings from 'lucide-react-native/icons/settings';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { corner, depth, outline, palette, space } from '../../design-tokens';
+import { AppText } from '../app-text';
+import { Glyph } from '../glyph';
+
+const DESTINATIONS = [
+  { title: 'Active', href: '/', glyph: Ticket },
+  { title: 'Results', href: '/results', glyph: Trophy },
+  { title: 'Stats', href: '/stats', glyph: ChartColumn },
+  { title: 'Settings', href: '/settings', glyph: Settings },
+] as const;
+
+function TabCell({
+  title,
+  glyph,
+  isFocused,
+  onPress,
+}: TabTriggerSlotProps & { title: string; glyph: LucideIcon }): ReactElement {
+  return (
+    <Pressable
+      role="tab"
+      aria-label={title}
+      aria-selected={isFocused}
+      onPress={onPress}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed, isFocused && styles.current]}
+    >
+      <Glyph of={glyph} />
+      <AppText kind="overline" maxFontSizeMultiplier={1} style={styles.title}>
+        {title}
+      </AppText>
+    </Pressable>
+  );
+}
+
+export function MainTabs(): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm);
+  return (
+    <Tabs style={styles.fill}>
+      <TabSlot style={styles.slot} />
+      <TabList role="tablist" style={[styles.bar, { paddingBottom }]}>
+        {DESTINATIONS.map(({ title, href, glyph }) => (
+          <TabTrigger key={title} name={title} href={href} asChild>
+            <TabCell title={title} glyph={glyph} />
+          </TabTrigger>
+        ))}
+      </TabList>
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  slot: { flexShrink: 1, flexBasis: 0 },
+  bar: {
+    paddingTop: space.sm,
+    paddingHorizontal: space.sm,
+    borderTopWidth: outline.bold.borderWidth,
+    borderColor: palette.line,
+    backgroundColor: palette.bar,
+  },
+  cell: {
+    ...outline.bold,
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderColor: 'transparent',
+    borderRadius: corner.control,
+  },
+  pressed: { backgroundColor: palette.sand },
+  current: { ...outline.bold, ...depth.control, backgroundColor: palette.green },
+  title: { letterSpacing: 0.3 },
+});

@@ -1,0 +1,31 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { outline, palette, space, type Colour } from '../../design-tokens';
+import { useBarHeight, useDock } from './use-dock';
+
+/** Holds a screen's main action beneath its scrolling content. */
+export function PinnedBar({ fill = 'bar', children }: { fill?: Colour; children: ReactNode }): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  const [height, setHeight] = useState(0);
+  useDock(Math.max(0, height - useBarHeight()));
+  return (
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom, backgroundColor: palette[fill] }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: outline.bold.borderWidth,
+    borderColor: palette.line,
+  },
+});

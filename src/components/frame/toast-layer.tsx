@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { size, space } from '../../design-tokens';
+import { useAppSelector } from '../../store/hooks';
+import { AppText } from '../app-text';
+import { Card } from '../card';
+import { GlyphButton } from '../glyph-button';
+import { LinkButton } from '../link-button';
+import { hideToast, type ToastContent } from '../toasts';
+import { useBarHeight } from './use-dock';
+
+const FILLS = { good: 'greenWash', problem: 'redWash', reminder: 'yellowWash' } as const;
+
+const afterHiding = (act: () => void) => (): void => {
+  hideToast();
+  act();
+};
+
+function ToastCard({ mood, message, action, onPress }: ToastContent): ReactElement {
+  const marginBottom = useBarHeight() + useAppSelector((state) => state.session.dockHeight) + space.md;
+  const words = <AppText kind="caption">{message}</AppText>;
+  return (
+    <Card featured fill={FILLS[mood]} role="status" testID="toast" style={[styles.card, { marginBottom }]}>
+      {onPress ? (
+        <Pressable role="button" onPress={afterHiding(onPress)} style={styles.words}>
+          {words}
+        </Pressable>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
+      {action && <LinkButton {...action} onPress={afterHiding(action.onPress)} />}
+      <GlyphButton glyph={X} spokenAs="Dismiss" onPress={hideToast} bare />
+    </Card>
+  );
+}
+
+// The library only slides a hidden toast away, where a screen reader would still find it.
+const CONFIG: ToastConfig = {
+  card: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastContent)} />,
+};
+
+export function ToastLayer(): ReactElement {
+  const duration = useReducedMotion() ? 0 : 200;
+  const toast = (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={0}
+      swipeable={false}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+  // On iOS the editor is a native modal, which covers everything else in the root view.
+  if (Platform.OS !== 'ios') return toast;
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.lg,
+    paddingVertical: space.xs,
+    paddingRight: space.xs,
+  },
+  words: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
+});

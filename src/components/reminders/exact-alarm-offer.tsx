@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { openExactAlarmPage, startsWithInexactAlarms } from '../../device/exact-alarms';
+import { notePrompt } from '../../store/commit';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectBlocker } from '../../store/selectors';
+import { QuestionDialog } from '../question-dialog';
+import { OPEN_SETTINGS } from '../system-settings';
+
+export function showExactAlarmPage(): void {
+  // Some makers' systems lack the page.
+  openExactAlarmPage().catch(OPEN_SETTINGS.onPress);
+}
+
+/** Offered once, as soon as reminders can ring at all. */
+export function ExactAlarmOffer(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const isDue = useAppSelector(
+    (state) =>
+      selectBlocker(state) === null &&
+      state.session.access === 'granted' &&
+      !state.data.preferences.prompts.exactAlarmsOffered,
+  );
+  if (!isDue || !startsWithInexactAlarms()) return null;
+
+  const close = (): void => void dispatch(notePrompt({ exactAlarmsOffered: true }));
+  return (
+    <QuestionDialog
+      question="Let reminders ring on the minute?"
+      consequence="Unless you allow “Alarms & reminders” for this app, Android may deliver a reminder up to an hour late, which can be after the deadline."
+      yes="Open the setting"
+      no="Not now"
+      onYes={() => {
+        close();
+        showExactAlarmPage();
+      }}
+      onNo={close}
+    />
+  );
+}

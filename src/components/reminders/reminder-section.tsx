@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactElement } from 'react';
+
+import { hasExactAlarmSwitch } from '../../device/exact-alarms';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { sendTestReminder, switchReminders, TEST_DELAY_SECONDS } from '../../store/reminder-thunks';
+import { selectBlocker, selectHasReminderFailure, selectIsPermissionDenied } from '../../store/selectors';
+import { Callout } from '../callout';
+import { MenuItem } from '../menu-item';
+import { openPaywall } from '../navigation';
+import { Section } from '../section';
+import { OPEN_SETTINGS } from '../system-settings';
+import { showDone, showIfRefused, showProblem } from '../toasts';
+import { showExactAlarmPage } from './exact-alarm-offer';
+import { ReminderTimings } from './reminder-timings';
+import { REFUSED_TEXT, useRemedies } from './use-remedies';
+
+function PremiumRows({ isOn }: { isOn: boolean }): ReactElement {
+  const dispatch = useAppDispatch();
+
+  async function sendTest(): Promise<void> {
+    const result = await dispatch(sendTestReminder());
+    if (result === 'sent') showDone(`A test reminder will ring in ${TEST_DELAY_SECONDS} seconds.`);
+    else
+      showProblem(
+        result === 'switched-off'
+          ? 'Turn notifications on first.'
+          : 'The test reminder could not be scheduled. Check that notifications are allowed.',
+      );
+  }
+
+  return (
+    <>
+      <MenuItem
+        glyph={Bell}
+        title="Notifications"
+        detail={isOn ? 'On' : 'Off'}
+        isOn={isOn}
+        onPress={() => void showIfRefused(dispatch(switchReminders(!isOn)))}
+      />
+      <ReminderTimings />
+      <MenuItem
+        glyph={CalendarClock}
+        title="Upcoming reminders"
+        detail="What this device has scheduled"
+        onPress={() => router.navigate('/upcoming')}
+      />
+      <MenuItem
+        glyph={Send}
+        title="Send a test reminder"
+        detail="See how one arrives"
+        onPress={() => void sendTest()}
+      />
+      {hasExactAlarmSwitch() && (
+        <MenuItem
+          glyph={AlarmClock}
+          title="Alarms & reminders"
+          detail="Check that Android allows this, or a reminder can be an hour late"
+          onPress={showExactAlarmPage}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReminderSection(): ReactElement {
+  const remedies = useRemedies();
+  const blocker = useAppSelector(selectBlocker);
+  const isDenied = useAppSelector(selectIsPermissionDenied);
+  const hasFailure = useAppSelector(selectHasReminderFailure);
+  return (
+    <Section title="Reminders" fill="greenWash">
+      {isDenied && (
+        <Callout
+          mood="waiting"
+          glyph={BellOff}
+          message="Notifications are off in system settings"
+          actions={[OPEN_SETTINGS]}
+        />
+      )}
+      {blocker === 'no-permission' && !isDenied && (
+        <Callout
+          mood="waiting"
+          glyph={BellOff}
+          message="Reminders need your permission to ring."
+          actions={[remedies[blocker]]}
+        />
+      )}
+      {blocker === null && hasFailure && (
+        <Callout mood="problem" glyph={BellOff} message={REFUSED_TEXT} actions={[remedies.refused]} />
+      )}
+      {blocker === 'free-plan' ? (
+        <MenuItem
+          glyph={Lock}
+          disc="yellow"
+          title="Reminders are locked"
+          detail="Premium reminds you before deadlines and on announcement days, at times you choose"
+          onPress={openPaywall}
+        />
+      ) : (
+        <PremiumRows isOn={blocker !== 'switched-off'} />
+      )}
+    </Section>
+  );
+}

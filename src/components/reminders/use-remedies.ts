@@ -1,0 +1,25 @@
+import type { Blocker } from '../../lib/reminders/outlook';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { returnToApp } from '../../store/lifecycle-thunks';
+import { askForNotifications, switchReminders } from '../../store/reminder-thunks';
+import { selectIsPermissionDenied } from '../../store/selectors';
+import type { LinkAction } from '../link-button';
+import { openPaywall } from '../navigation';
+import { OPEN_SETTINGS } from '../system-settings';
+import { showIfRefused } from '../toasts';
+
+export const REFUSED_TEXT = 'The system did not accept every change to your reminders. The app will keep trying.';
+
+/** For each thing that can stop reminders, the one tap that mends it. */
+export function useRemedies(): Record<Blocker | 'refused', LinkAction> {
+  const dispatch = useAppDispatch();
+  const isDenied = useAppSelector(selectIsPermissionDenied);
+  return {
+    'free-plan': { title: 'See Premium', onPress: openPaywall },
+    'switched-off': { title: 'Turn on', onPress: () => void showIfRefused(dispatch(switchReminders(true))) },
+    'no-permission': isDenied
+      ? OPEN_SETTINGS
+      : { title: 'Allow notifications', onPress: () => void dispatch(askForNotifications()) },
+    refused: { title: 'Try now', onPress: () => void dispatch(returnToApp()) },
+  };
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { watchReminders } from '../../device/notifications';
+import { showToast } from '../toasts';
+
+/** Whatever was open makes way, so that Back leads to the list. An open editor leaves its draft there. */
+function showEntry(id: string): void {
+  router.dismissTo('/');
+  router.push({ pathname: '/entry/[id]', params: { id } });
+}
+
+/** Use it where storage has loaded and the router is mounted: the tap that launched the app is handled at once. */
+export function useReminderTaps(): void {
+  useEffect(
+    () =>
+      watchReminders({
+        onTap: showEntry,
+        onDueInApp: ({ entryId, kind, title, body }) =>
+          showToast({
+            mood: 'reminder',
+            message: `${title}\n${body}`,
+            onPress: kind === 'test' ? undefined : () => showEntry(entryId),
+          }),
+      }),
+    [],
+  );
+}

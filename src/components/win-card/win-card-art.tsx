@@ -1,0 +1,84 @@
+import type { ReactElement, Ref } from 'react';
+import { Text, View } from 'react-native';
+
+import { palette, typeScale, winCardColours } from '../../design-tokens';
+import type { Entry } from '../../lib/entries/entry';
+import { yenText } from '../../lib/fields/wording';
+import type { CardTheme } from '../../lib/storage/preferences';
+import { dayText } from '../../lib/time/labels';
+import { CARD_PIXELS, fittingSize, HASHTAG, LINE_HEIGHT } from '../../lib/win-card/card-layout';
+import { CardBackdrop } from './card-backdrop';
+
+// In the card's own pixels.
+const COLUMN = { left: 130, width: 810 };
+
+type Props = {
+  /** The memo and the link are private, and stay off the card. */
+  entry: Pick<Entry, 'name' | 'storeName' | 'priceYen' | 'resultAt'>;
+  categoryName: string;
+  theme: CardTheme;
+  width: number;
+  ref?: Ref<View>;
+};
+
+type Line = { text: string | null; height: number; largestSize: number; kind: 'hero' | 'caption'; colour?: string };
+
+export function WinCardArt({ entry, categoryName, theme, width, ref }: Props): ReactElement {
+  const scale = width / CARD_PIXELS.width;
+
+  function line(
+    { text, height, largestSize, kind, colour = palette.ink }: Line,
+    index: number,
+  ): ReactElement | null {
+    if (!text) return null;
+    const oneLine = text.replace(/\s+/g, ' ');
+    const fontSize = fittingSize(oneLine, { width: COLUMN.width, height, largestSize }) * scale;
+    return (
+      <Text
+        key={index}
+        allowFontScaling={false}
+        style={[
+          typeScale[kind],
+          { fontSize, lineHeight: fontSize * LINE_HEIGHT, color: colour, textAlign: 'center' },
+        ]}
+      >
+        {oneLine}
+      </Text>
+    );
+  }
+
+  const zone = (top: number, height: number, lines: Line[]): ReactElement => (
+    <View
+      style={{
+        position: 'absolute',
+        left: COLUMN.left * scale,
+        width: COLUMN.width * scale,
+        top: top * scale,
+        height: height * scale,
+        justifyContent: 'space-evenly',
+      }}
+    >
+      {lines.map(line)}
+    </View>
+  );
+
+  const { name, storeName, priceYen, resultAt } = entry;
+  return (
+    <View ref={ref} collapsable={false} style={{ width, backgroundColor: winCardColours[theme].ground }}>
+      <CardBackdrop theme={theme} width={width} />
+      {zone(90, 200, [
+        { text: 'I won!', height: 180, largestSize: 132, kind: 'hero', colour: winCardColours[theme].onBand },
+      ])}
+      {zone(300, 780, [
+        { text: categoryName, height: 72, largestSize: 40, kind: 'caption' },
+        { text: name, height: 390, largestSize: 104, kind: 'hero' },
+        { text: storeName, height: 130, largestSize: 48, kind: 'caption' },
+        { text: priceYen === null ? null : yenText(priceYen), height: 110, largestSize: 84, kind: 'hero' },
+      ])}
+      {zone(1100, 144, [
+        { text: HASHTAG, height: 72, largestSize: 56, kind: 'hero' },
+        { text: resultAt && dayText(Date.parse(resultAt)), height: 46, largestSize: 34, kind: 'caption' },
+      ])}
+    </View>
+  );
+}
