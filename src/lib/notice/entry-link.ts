@@ -1,4 +1,4 @@
-import { linkIdentity, readLink } from '../fields/link';
+import { type FoundLink, linkIdentity, readLink } from '../fields/link';
 import { linkParts } from '../fields/link-host';
 import { soleValue } from './labelled-values';
 import { LETTERS, type Line } from './lines';
@@ -46,6 +46,23 @@ const POINTER = wordsLike(/こちら|コチラ|下記|以下|↓|👇|⬇|:$/, /
 const STATEMENT = wordsLike(/\d|です|ます|ません|ください|[はが:]./, /\b(?:is|are|will|TBA)\b/);
 const HAS_WORDS = new RegExp(`[${LETTERS}]{2}`);
 
+/** How a link ends, and how the text goes on, where the link has swallowed the start of the next line. */
+const SWALLOWED: [ending: RegExp, after: RegExp][] = [
+  [/[^!-~]$/, /^/],
+  [/#/, /^\s?#/],
+  [/[A-Z](?:[a-z]{2,}|[A-Z]{3,})$/, /^(?::| [a-z\d¥])/i],
+  [/\d$/, /^(?:[人回点個名件次年月日時円万]|\. [^ -~])/],
+];
+
+function hasDoubtfulEnd({ pasted, mayRunOn }: Line, { url, start, end }: FoundLink): boolean {
+  if (!mayRunOn) return false;
+  // Glued to the words before it, it may as well be glued to a hashtag.
+  if (url.includes('#') && /\S/.test(pasted.charAt(start - 1))) return true;
+  return SWALLOWED.some(
+    ([ending, after]) => ending.test(url.slice(-REACH)) && after.test(pasted.slice(end, end + 3)),
+  );
+}
+
 function rankOfWords(words: string): number | undefined {
   const ranks = findLinkWords(words).map(({ kind }) => kind);
   // "応募には会員登録が必要です。詳細:" is about the details, and "規約の詳細:" about the terms.
@@ -86,21 +103,23 @@ function rankOfLink(url: string, beside: string[], above: string[]): number {
 
 /** The link to the application page. Of two that are introduced alike, it takes neither. */
 export function findEntryLink(lines: Line[]): string | null {
-  const ranked = lines.flatMap(({ pasted, links }, at) =>
-    links.map(({ url, start, end, fault }, position) => {
+  const ranked = lines.flatMap((line, at) =>
+    line.links.map(({ url, start, end, fault }, position, links) => {
+      const { pasted } = line;
       const before = pasted.slice(Math.max(links[position - 1]?.end ?? 0, start - REACH), start);
       const after =
         position === links.length - 1 ? (pasted.slice(end, end + REACH).split(/[。！!※#]|\. /)[0] ?? '') : '';
       const beside = [before, after].map((words) =>
         /\d/.test(words) && STATEMENT.test(words) ? words.replace(/.*\d/, '') : words,
       );
-      return { url, fault, rank: rankOfLink(url, beside, linesAbove(lines, at)) };
+      const isSound = !fault && !hasDoubtfulEnd(line, { url, start, end });
+      return { url, isSound, rank: rankOfLink(url, beside, linesAbove(lines, at)) };
     }),
   );
   const highest = ranked.reduce((rank, link) => Math.max(rank, link.rank), RANK.unlabelled as number);
   const best = ranked.filter(({ rank }) => rank === highest);
   const [link] = best;
-  if (!link || link.fault || soleValue(best.map(({ url }) => linkIdentity(url))) === null) return null;
+  if (!link?.isSound || soleValue(best.map(({ url }) => linkIdentity(url))) === null) return null;
   const reading = readLink(link.url);
   return reading.ok ? reading.value : null;
 }

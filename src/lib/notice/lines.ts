@@ -8,12 +8,17 @@ export type Line = {
   /** For each place in `plain`, and for its end, the place in `pasted`. */
   origins: number[];
   links: LinkCandidate[];
+  /** It may be several lines whose breaks were lost in copying. */
+  mayRunOn: boolean;
 };
 
 export type Spelling = [pattern: RegExp, respell: (match: RegExpExecArray) => string];
 
 /** Stands in `plain` for a link, so that its digits and words are never read as anything else. */
 export const LINK_MARK = '\ufffc';
+
+// A longer line may be a whole paragraph that has lost its breaks.
+const LONGEST_PLAIN_LINE = 80;
 
 const KANJI = '\\u4e00-\\u9fff';
 export const LETTERS = `A-Za-z\\u00c0-\\u00ffぁ-ゖァ-ヺー々〆${KANJI}`;
@@ -33,6 +38,8 @@ const SPELLINGS: Spelling[] = [
   [/[㊊-㊐㊗]/g, ([sign]) => `(${sign.normalize('NFKC')})`],
   // The answer mark of a question-and-answer list.
   [/^A\d?[.:] ?(?=\d)/g, () => ''],
+  // A time that has run into the next line's number, as in "18:002次発表". 1:144 is a model's scale.
+  [/(?:\d\d|[2-9]):[0-5]\d(?=\d)/g, ([time]) => `${time} `],
   [/[〜∼〰]/g, () => '~'],
   [/[‐-―−]|(?<=[\d)日時分] ?)ー(?= ?\d)/g, () => '-'],
   [/[⇒⇨➡➔➜▶►]/g, () => '→'],
@@ -81,13 +88,13 @@ export function pastedWords(line: Line, start: number, end: number): string {
   return line.pasted.slice(line.origins[start], line.origins[end]).trim();
 }
 
-function toLine(pasted: string): Line {
+export function toLine(pasted: string): Line {
   const links = findLinkCandidates(pasted);
   let masked = '';
   for (const { start, end } of links) masked += pasted.slice(masked.length, start) + LINK_MARK.repeat(end - start);
   const plain = narrowAscii(masked + pasted.slice(masked.length));
   const origins = Array.from({ length: plain.length + 1 }, (_, at) => at);
-  return SPELLINGS.reduce(respellLine, { pasted, plain, origins, links });
+  return SPELLINGS.reduce(respellLine, { pasted, plain, origins, links, mayRunOn: false });
 }
 
 /** Leaves one blank row between paragraphs, and none where copying has put one after every line. */
@@ -138,5 +145,8 @@ export function splitLines(text: string): Line[] {
         .replaceAll('**', '')
         .trim(),
     );
-  return joinWrappedRanges(dropChatPrefixes(dropSpacerRows(rows))).map(toLine);
+  const isOneRow = rows.filter(Boolean).length === 1;
+  return joinWrappedRanges(dropChatPrefixes(dropSpacerRows(rows)))
+    .map(toLine)
+    .map((line) => ({ ...line, mayRunOn: isOneRow || line.plain.length > LONGEST_PLAIN_LINE }));
 }

@@ -59,6 +59,12 @@ const KIND_OF_GOODS =
   /^(?:人気|限定|新作|各種)?(?:プラモデル|ガンプラ|フィギュア|トレカ|トレーディングカード|カード|ゲーム機?|スニーカー|グッズ|チケット|商品|ホビー|玩具|おもちゃ|店頭|ゲリラ|緊急|再入荷|再販|WEB|オンライン|アプリ|予約|キャンセル分|online|in-store|ticket)$/i;
 const SENTENCE = /[。！!？?、]|です|ます|ました|ください|[はをが](?![ぁ-ゖ])|\b(?:is|are|we|you|your|our|will)\b/i;
 
+// The lines after a name, where the break between them was lost.
+const RUNS_ON = wordsLike(
+  /\t|[■◆●▼]|[¥￥]\d|です。|ます。|(?:期間|期限|締切|発表|受付|日時?|価格|料金?|金額|店舗|条件|会場|方法|数量|サイズ)[:：】]|.(?:価格|(?:応募|受付|申込)(?:期間|締切))/,
+  /(?:price|store|shop|sold by|size|date|period|deadline|results?|entry|opens|closes) ?:/,
+);
+
 function unwrapped(name: string): string {
   return WRAPPED.exec(name)?.slice(1).find(Boolean)?.trim() ?? name;
 }
@@ -73,7 +79,10 @@ function tidy(words: string): string {
 }
 
 const isUsable = (name: string): boolean =>
-  hasLetters(name.normalize('NFKC')) && name.length <= LONGEST_NAME && !/https?:|[②-⑳]/.test(name);
+  hasLetters(name.normalize('NFKC')) &&
+  name.length <= LONGEST_NAME &&
+  !/https?:|[②-⑳]/.test(name) &&
+  !RUNS_ON.test(name);
 
 /** In KUMO TRAIL 90 "Fog" the quotes hold only the colour, and the model before them is part of the name. */
 function withModel(quote: string, before: string): string {

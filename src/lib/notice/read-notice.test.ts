@@ -9,6 +9,7 @@ import notices from './cases/notices.json';
 import phrasings from './cases/phrasings.json';
 import { MAX_NOTICE_LENGTH, readNotice } from './read-notice';
 
+const ALL_CASES = [...notices, ...phrasings, ...batch1, ...batch2, ...batch3];
 const NOW = Date.parse('2027-01-06T12:00:00+09:00');
 const utc = (japanTime) => new Date(`${japanTime}+09:00`).toISOString();
 const read = ({ text, now }) => readNotice(text, Date.parse(now));
@@ -69,7 +70,6 @@ describe('the way that a notice was copied changes no date, price or link', () =
     '\n\n――――\nお問い合わせ：カスタマーセンター\n受付時間 10:00〜18:00（12/29〜1/3を除く）\n5,000円以上で送料無料';
 
   test.each([
-    ['Windows line ends', (text) => text.replace(/\r?\n/g, '\r\n')],
     ['a quoted mail', (text) => text.replace(/^/gm, '> ')],
     ['a blank line after each line', (text) => text.replace(/\n/g, '\n\n')],
     ['full-width digits', (text) => text.replace(/https?:\S+|[\d:/()]/g, widen)],
@@ -83,6 +83,70 @@ describe('the way that a notice was copied changes no date, price or link', () =
       ]);
     }
   });
+});
+
+describe.each([
+  ['nothing', ''],
+  ['a space', ' '],
+  ['an ideographic space', '\u3000'],
+  ['a slash', ' / '],
+  ['a tab', '\t'],
+])('with line breaks turned into %s', (_, joint) => {
+  const FIELDS = ['deadlineAt', 'announceAt', 'priceYen', 'url'];
+  const readFlat = ({ text, now }) => read({ text: text.replace(/\r?\n/g, joint), now });
+  // A field that a case does not label is held to the reading of the unbroken notice.
+  const values = ALL_CASES.filter(({ text }) => text.includes('\n')).flatMap((notice) => {
+    const [wanted, found] = [{ ...read(notice), ...asStored(notice.expect) }, readFlat(notice)];
+    return FIELDS.map((field) => ({ why: notice.why, field, wanted: wanted[field], found: found[field] }));
+  });
+
+  test('no date, price or link is wrong or invented', () => {
+    expect(values.filter(({ wanted, found }) => found !== null && found !== wanted)).toEqual([]);
+  });
+
+  test.each(FIELDS)('%s is still found in most notices', (field) => {
+    const given = values.filter((value) => value.field === field && value.wanted !== null);
+    expect(given.filter(({ found }) => found !== null).length / given.length).toBeGreaterThan(0.85);
+  });
+
+  test.each([
+    '抽選\n受付期間 1/8〜1/10 18:00\n結果発表 未定\n発売日 1/20',
+    '抽選\n当選発表\n後日メールにて\n抽選日\n1/11\n受付期間\n1/8〜1/10 18:00',
+    '抽選\n【締切】\n1/10 18:00\n【抽選日】\n1/11\n【結果発表】\n未定',
+    '抽選\n✅応募締切 1/10 18:00\n✅抽選日 1/11\n当選者にはメールでご連絡します',
+    '抽選\n1. 締切\n1/10 18:00\n2. 支払期限\n1/15',
+    'Raffle\n- Deadline: Jan 10 18:00\n- Payment deadline: Jan 15\n- Results: TBA',
+    'Raffle\nEntries close\nJanuary 10, 2027 6pm\nRelease\nJanuary 20, 2027',
+    'Raffle\nDEADLINE: Jan 10 18:00\nWINNERS ANNOUNCED: late January\nPICK-UP: Feb 1',
+  ])('no other date becomes the deadline or the announcement in %j', (text) => {
+    const { deadlineAt, announceAt } = readNotice(text.replaceAll('\n', joint), NOW);
+    expect([utc('2027-01-10T18:00'), null]).toContain(deadlineAt);
+    expect(announceAt).toBeNull();
+  });
+
+  test.each(['#抽選', '#raffle', '1人1回まで', 'Good luck!', 'Terms: none'])(
+    'a link does not take in %s',
+    (next) => {
+      const link = 'https://shop.example/lot/a88';
+      expect([link, null]).toContain(readNotice(['抽選', '応募フォーム', link, next].join(joint), NOW).url);
+    },
+  );
+
+  test("a table's dates do not go to the wrong column", () => {
+    const { announceAt } = readNotice(['抽選', '応募期間\t当選発表', '1/8〜1/10\t1/12'].join(joint), NOW);
+    expect([utc('2027-01-12T23:59'), null]).toContain(announceAt);
+  });
+
+  test('a name does not take in the next label', () => {
+    expect(['星の砂', null]).toContain(readNotice(`商品名：星の砂${joint}応募締切：1/10`, NOW).name);
+  });
+});
+
+test.each([
+  ['Windows line ends', (text) => text.replace(/\r?\n/g, '\r\n')],
+  ['doubled blank lines', (text) => text.replaceAll('\n\n', '\n\n\n')],
+])('%s change nothing', (_, copy) => {
+  for (const notice of ALL_CASES) expect(read({ ...notice, text: copy(notice.text) })).toEqual(read(notice));
 });
 
 test('a date comes with the words that were pasted, and says whether they held a time', () => {

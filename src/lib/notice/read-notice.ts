@@ -1,12 +1,12 @@
 import { knownStoreFor } from '../fields/known-stores';
 import { chooseDates } from './dates/choose-dates';
 import type { Moment } from './dates/moments';
-import { withDateSpans } from './dates/spans';
 import { findEntryLink } from './entry-link';
 import { findPrice } from './entry-price';
 import { splitLines } from './lines';
 import { kindOfNotice } from './notice-kind';
 import { findProductName } from './product-name';
+import { restoreLines } from './run-on';
 import { findStoreName } from './store-name';
 
 /** In code points, like every length in the app. */
@@ -49,15 +49,14 @@ export function isNoticeTooLong(text: string): boolean {
 /** Reads a pasted post, page or mail. A field that the text leaves in doubt stays null. */
 export function readNotice(text: string, nowMs: number): Notice {
   if (isNoticeTooLong(text)) return { ...NOTHING_FOUND };
-  const lines = splitLines(text);
+  const lines = restoreLines(splitLines(text));
   const kind = kindOfNotice(lines);
   if (kind.subject === 'unrelated') return { ...NOTHING_FOUND };
 
-  const datedLines = lines.map(withDateSpans);
-  const { deadline, announcement } = chooseDates(datedLines, kind, nowMs);
+  const { deadline, announcement } = chooseDates(lines, kind, nowMs);
   const url = findEntryLink(lines);
   return {
-    name: findProductName(datedLines, kind),
+    name: findProductName(lines, kind),
     storeName: findStoreName(lines) ?? (url && knownStoreFor(url)),
     url,
     priceYen: findPrice(lines, kind),

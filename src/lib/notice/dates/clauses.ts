@@ -1,9 +1,10 @@
 import { hasLetters } from '../lines';
 import { findCues, type Phrase, readLead, readTrail } from './cues';
 import type { DatedLine, DateSpan } from './spans';
+import { DRAWING_DAY } from './vocabulary';
 
 /** A date with the words of its sentence that speak of it. */
-export type Clause = { span: DateSpan; lead: Phrase; trail: Phrase; startsSentence: boolean };
+export type Clause = { span: DateSpan; lead: Phrase; trail: Phrase; startsSentence: boolean; mayRunOn: boolean };
 
 const REACH = 100;
 const SENTENCE_BREAK = /[。!?※;]+|(?<!approx|\bno|\bvol|\best)\.(?= [A-Z]|$)/g;
@@ -32,7 +33,7 @@ function trailLength(between: string, lead: Phrase, labelsFollowDates: boolean):
   const isEnglish = /[a-z]:? $/i.test(lead.text) && /^[ -~]*$/.test(between) && /[a-z]/i.test(between);
   if (isEnglish && lead.topic !== null) return postposition;
 
-  const hasOwnLabel = lead.isLabel && lead.topic !== 'lottery';
+  const hasOwnLabel = lead.isLabel && (lead.topic !== 'lottery' || DRAWING_DAY.test(lead.text));
   const clauseBreak = between.search(CLAUSE_BREAK);
   const nextLabel = readLead(between).isLabel ? labelStart(between) : between.length;
   const labelsNextDate =
@@ -45,7 +46,7 @@ function trailLength(between: string, lead: Phrase, labelsFollowDates: boolean):
 }
 
 /** Shares out the words of a line among its dates. */
-export function clausesOf({ plain, spans }: DatedLine): Clause[] {
+export function clausesOf({ plain, spans, mayRunOn }: DatedLine): Clause[] {
   const ending = plain.slice(spans.at(-1)?.end).slice(0, REACH).split(SENTENCE_BREAK)[0] ?? '';
   const labelsFollowDates = readTrail(ending).cues.length > 0;
   let leadStart = 0;
@@ -61,6 +62,6 @@ export function clausesOf({ plain, spans }: DatedLine): Clause[] {
     const trail = sharesSentence ? following.slice(0, trailLength(following, lead, labelsFollowDates)) : following;
     leadStart = span.end + trail.length;
     const startsSentence = position === 0 || (sentences.length > 1 && hasLetters(own));
-    return { span, lead, trail: readTrail(trail.replace(CLOSING_BRACKET, '')), startsSentence };
+    return { span, lead, trail: readTrail(trail.replace(CLOSING_BRACKET, '')), startsSentence, mayRunOn };
   });
 }

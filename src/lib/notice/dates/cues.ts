@@ -1,6 +1,6 @@
 import { LETTERS } from '../lines';
 import { type FoundWord, wordFinder } from '../patterns';
-import { CUE_WORDS, type CueKind, type Edge, LABEL_ENDING, type Topic } from './vocabulary';
+import { CUE_WORDS, type CueKind, type Edge, LABEL_ENDING, type Topic, VAGUE_DATE } from './vocabulary';
 
 export type Cue = FoundWord<CueKind>;
 
@@ -15,6 +15,8 @@ export type Phrase = {
 };
 
 const ENDING = new RegExp(`${LABEL_ENDING}|[^${LETTERS}]`, 'gi');
+const STARTS_SUBJECT = new RegExp(`^(?:日|期間|方法)?(?:は|:|(?:発表)?[】 \\t]{0,2}${VAGUE_DATE})`);
+const SUBJECT_REACH = 16;
 const EDGES: CueKind[] = ['opens', 'ends', 'deadline'];
 const DECOYS: CueKind[] = ['afterWin', 'condition', 'other'];
 
@@ -74,7 +76,7 @@ export function readLead(text: string): Phrase {
 export function readTrail(text: string): Phrase {
   const all = findCues(text);
   const nextSubject = all.findIndex(
-    ({ end, kind }) => kind !== 'winner' && /^(?:日|期間|方法)?(?:は|:)/.test(text.slice(end, end + 3)),
+    ({ end, kind }) => kind !== 'winner' && STARTS_SUBJECT.test(text.slice(end, end + SUBJECT_REACH)),
   );
   const cues = nextSubject < 0 ? all : all.slice(0, nextSubject);
   const topics = cues.map(({ kind }) => kind).filter(isTopic);

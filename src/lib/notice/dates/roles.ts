@@ -35,6 +35,8 @@ const NO_LONGER =
 // Ticket pages list the general sale, with a 受付期間 of its own, after the lottery.
 const FIRST_COME_SECTION =
   /^[^ぁ-ゖ\d]{0,12}(?:先着|一般(?:発売|販売)|通常販売|first[- ]come|general sale)[^ぁ-ゖ\d]{0,12}$/i;
+const FIRST_COME_LABEL =
+  /(?:先着|一般(?:発売|販売)|通常販売|first[- ]come|general sale)[^ぁ-ゖ\d]{0,12}(?:受付|申込|期間|開始|締切|period|opens)[^ぁ-ゖ\d]{0,6}$/i;
 const LOTTERY_SECTION = /抽選|先行|応募|エントリー|raffle|lottery|ballot|draw|entr[yi]/i;
 const OFFICE_HOURS = /^.{0,2}受付(?:時間)?[ :】]{0,3}(?:平日 ?)?\d{1,2}[:時]/;
 const HELP_DESK = /^.{0,36}(?:問い?合わ?せ|カスタマー|サポート|窓口|TEL|電話)/i;
@@ -81,6 +83,12 @@ function givesOfficeHours(line: DatedLine, lines: DatedLine[], lineNumber: numbe
   return OFFICE_HOURS.test(line.plain) && nearby.some(({ plain }) => HELP_DESK.test(plain));
 }
 
+/** Without line breaks, the general sale's title stands right before its first label. */
+function staysFirstCome(words: string, isFirstCome: boolean): boolean {
+  const label = FIRST_COME_LABEL.exec(words)?.[0];
+  return !LOTTERY_SECTION.test(label ?? words) && (isFirstCome || label !== undefined);
+}
+
 function lastTopic(text: string): Topic | null {
   const { topic, edge } = readLead(text.slice(-TOPIC_REACH));
   return topic ?? (edge === 'deadline' ? 'apply' : null);
@@ -101,7 +109,9 @@ export function findMentions(lines: DatedLine[], kind: NoticeKind): DateMention[
     let reached = 0;
     for (const clause of clausesOf(line)) {
       const { span } = clause;
-      recent = lastTopic(line.plain.slice(reached, span.start)) ?? recent;
+      const before = line.plain.slice(reached, span.start);
+      recent = lastTopic(before) ?? recent;
+      if (line.mayRunOn) isFirstCome = staysFirstCome(before, isFirstCome);
       const meaning = meaningInContext(clause, {
         heading: heading ? headingPhrase(heading, line, span.start) : undefined,
         answersHeading: heading?.awaitsDate === true && !line.plain.startsWith('※'),

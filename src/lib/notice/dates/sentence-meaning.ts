@@ -1,6 +1,6 @@
 import type { Clause } from './clauses';
 import { isDecoy, mentions, type Phrase } from './cues';
-import { type Edge, NOTIFYING, REQUESTING, type Topic } from './vocabulary';
+import { DRAWING_DAY, type Edge, NOTIFYING, REQUESTING, type Topic } from './vocabulary';
 
 /** How plainly the notice says what a date is. Only the plainest dates of a role compete. */
 export const CERTAINTY = { guessed: 0, implied: 1, stated: 2, labelled: 3, revised: 4 } as const;
@@ -35,6 +35,17 @@ function tellsWinners(clause: Clause): boolean {
 function isFullLabel({ isLabel, topic, edge, text }: Phrase): boolean {
   if (!isLabel || topic === 'lottery' || topic === 'winner') return false;
   return topic !== null || edge === 'deadline' || (edge !== null && !ENDS_IN_ENGLISH_WORD.test(text));
+}
+
+/** A word glued to the date outweighs even a label ("【当選発表】1/10締切分"), unless it starts the next line. */
+function qualifiesDate({
+  trail: {
+    cues: [first],
+    text,
+  },
+  mayRunOn,
+}: Clause): boolean {
+  return first?.start === 0 && (!mayRunOn || /^[分の]/.test(text.slice(first.end)));
 }
 
 function saysWhoMayEnter({ lead, trail }: Clause): boolean {
@@ -78,8 +89,7 @@ export function sentenceMeaning(clause: Clause): Meaning {
   if (RELEASED_THEN.test(trail.text) && !(lead.topic === 'result' && lead.isLabel))
     return { ...stated, topic: 'other' };
   if (saysWhoMayEnter(clause)) return { ...stated, topic: 'condition' };
-  // A word glued to the date outweighs even a label: "【当選発表】1/10締切分".
-  if (isFullLabel(lead) && trail.cues[0]?.start !== 0) {
+  if ((isFullLabel(lead) || (clause.mayRunOn && DRAWING_DAY.test(lead.text))) && !qualifiesDate(clause)) {
     const edge = lead.edge ?? (trail.topic ? null : trail.edge);
     return { topic: lead.topic, edge, certainty: CERTAINTY.labelled, label: lead.text };
   }

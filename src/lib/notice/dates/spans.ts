@@ -7,7 +7,7 @@ export type DatePoint = { day: string; weekday: string; time: string; zone: stri
 export type DateSpan = { points: DatePoint[]; start: number; end: number };
 export type DatedLine = Line & { spans: DateSpan[] };
 
-const MONTH =
+export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\\.?';
 const ENGLISH_WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?(?![a-z])\\.?';
 const JAPANESE_WEEKDAY = '[月火水木金土日]';
@@ -24,8 +24,8 @@ const WEEKDAY = anyOf(
 const CALENDAR_DAY = anyOf(
   /(?:(?:令和 ?\d{1,2}|\d{4}) ?年 ?)?\d{1,2} ?月 ?(?:\d{1,2}(?: ?日|(?=[(~]))|末日|末(?=まで))/,
   /\d{4}[./-]\d{1,2}[./-]\d{1,2}(?!\d)|\d{1,2}[./]\d{1,2}[./](?:\d{4}|\d{1,2})(?![\d:])/,
-  // Not a model's scale, nor a part of a longer number.
-  /\d{1,2}\/\d{1,2}(?!\d|\/\d|,\d{3}|\.\d| ?(?:スケール|サイズ|scale|フィギュア|cm|ページ|の確率))(?:日(?![曜本]))?/,
+  // Not a model's scale, nor a part of a longer number, nor run into the number that starts the next line.
+  /\d{1,2}\/\d{1,2}(?!\d|\/\d|,\d{3}|\.\d|次(?!回)|BOX|\. [ぁ-ヶ\u4e00-\u9fff]| ?(?:スケール|サイズ|scale|フィギュア|cm|ページ|の確率))(?:日(?![曜本]))?/,
   `\\d{1,2}\\.\\d{1,2}(?= ?${WEEKDAY}| \\d{1,2}:\\d\\d|まで)`,
   `\\b${MONTH} ?${ORDINAL}(?![\\d:a-z]| ${MERIDIEM})${YEAR_AFTER}`,
   `${ORDINAL}(?: of |[ -]?)${MONTH}(?! \\d{1,2}(?![\\d:.]| ?${MERIDIEM}))${YEAR_AFTER}`,

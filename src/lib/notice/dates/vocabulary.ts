@@ -152,6 +152,15 @@ export const CUE_WORDS: [kind: CueKind | null, source: string][] = [
   ],
 ];
 
+/** What stands in the place of a date that is not fixed yet. */
+export const VAGUE_DATE = anyOf(
+  /(?:\d{1,2}月)?[上中下初]旬|未定|後日/,
+  /TB[AD]|(?:[Ee]arly|[Mm]id|[Ll]ate)[ -](?:Jan|Feb|Mar|Apr|May|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6}/,
+);
+
+/** The label of the drawing itself, which is neither the deadline nor the announcement. */
+export const DRAWING_DAY = /抽選日時?[ :】\t]*$/;
+
 /** What may stand between a label and its date. */
 export const LABEL_ENDING = anyOf(
   /期間|日時|日程|予定|時間|時刻|について|につきまして|メール|送信|配信|ご?連絡|通知|確認|のご案内|[日はがをもい]|\([^()]{0,20}\)/,
