@@ -11,12 +11,11 @@ import { notificationPermission, scheduler } from './notifications';
 
 const now = (): number => Date.now();
 
-// The bundler reduces this to one of the two words, which lets a check read the answer off a finished bundle.
-const BILLING = __DEV__ || process.env.EXPO_PUBLIC_TEST_STORE === '1' ? 'billing:test-store' : 'billing:none';
-
 /** The one place where the device is plugged in. */
 export function createServices(): Services {
-  const testStore = BILLING.endsWith('none') ? null : createTestStore({ storage: AsyncStorage, now, isOnline });
+  // The bundler reduces this to one of the two words, which lets a check read the answer off a finished bundle.
+  const billingKind = __DEV__ || process.env.EXPO_PUBLIC_TEST_STORE === '1' ? 'billing:test-store' : 'billing:none';
+  const testStore = billingKind.endsWith('none') ? null : createTestStore({ storage: AsyncStorage, now, isOnline });
   return {
     now,
     newId: randomUUID,

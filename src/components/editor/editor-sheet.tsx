@@ -43,7 +43,7 @@ export function EditorSheet({ title, onOpened, onCloseWanted, children }: Props)
       <BottomSheet
         ref={sheet}
         snapPoints={FULL_HEIGHT}
-        topInset={top + space.xl}
+        topInset={top + space.md}
         enableDynamicSizing={false}
         enablePanDownToClose
         // Only the handle drags, or the form and its pickers would fight the sheet for each swipe.

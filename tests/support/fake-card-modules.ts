@@ -1,0 +1,63 @@
+// view-shot, the file system, the share sheet and the photo library.
+import { PixelRatio, Platform } from 'react-native';
+
+import { phone } from './phone';
+
+function wordsIn(children): string[] {
+  if (typeof children === 'string') return [children];
+  if (Array.isArray(children)) return children.flatMap(wordsIn);
+  return children?.props ? wordsIn(children.props.children) : [];
+}
+
+/** Nothing is drawn here: the "PNG" is the size that the phone would give, and the words in the view. */
+export const viewShot = {
+  async captureRef(view, { width, height, format }) {
+    if (phone.captureFails || !view) throw new Error('No view found with reactTag');
+    const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+    const laidOutPixels = view.props.style.width * PixelRatio.get();
+    return JSON.stringify({
+      format,
+      width: width * scale,
+      height: height * scale,
+      laidOutPixels,
+      words: wordsIn(view.props.children),
+    });
+  },
+};
+
+export const fileSystem = {
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    uri: string;
+    constructor(folder, name) {
+      this.uri = `${folder}/${name}`;
+    }
+    create({ overwrite = false } = {}) {
+      if (phone.files.has(this.uri) && !overwrite) throw new Error('The file already exists');
+      phone.files.set(this.uri, '');
+    }
+    write(content, { encoding }) {
+      phone.files.set(this.uri, encoding === 'base64' ? content : 'not a picture');
+    }
+  },
+};
+
+export const sharing = {
+  async shareAsync(uri, { mimeType }) {
+    if (!phone.files.has(uri)) throw new Error('Only local file URLs are supported');
+    phone.shared.push({ uri, mimeType });
+  },
+};
+
+export const mediaLibrary = {
+  async requestPermissionsAsync(writeOnly) {
+    if (!writeOnly) throw new Error('The app declares no right to read photos');
+    return { granted: phone.allowsPhotos };
+  },
+  Asset: {
+    async create(uri) {
+      if (!phone.allowsPhotos) throw new Error('Missing permission');
+      phone.photos.push(phone.files.get(uri));
+    },
+  },
+};
