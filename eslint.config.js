@@ -13,10 +13,22 @@ const native = {
   regex: '^(react$|react-|expo|@expo|@react-native|@gorhom|@shopify|@reduxjs)',
   message: 'Rules are plain TypeScript: take the clock, storage and services as arguments.',
 };
-const entryData = {
-  regex:
-    '(^|/)(entr(y|ies)|categor(y|ies)|storage|drafts?|editor|detail|lists?|notice|fields|reminders?|stats|win-card)([/-]|$)|async-storage|react-redux|/store/(hooks|create-store|services)$',
+// A list of what is allowed, so that a new way to entry data is closed from the start.
+const onlyImports = (...allowed) => ({
+  regex: `^(?!(${allowed.join('|')})$)`,
   message: 'Ad code must not be able to reach entry data.',
+});
+const SHARED_WITH_ADS =
+  'app-text|badge|callout|fact-line|line-up|link-button|menu-item|navigation|section|system-settings';
+const adWall = {
+  lib: onlyImports('\\./.*', '\\.\\./time/spans'),
+  device: onlyImports('\\./(ad-.*|app-info)', '\\.\\./lib/ads/.*', 'react-native', 'expo-tracking-transparency'),
+  components: onlyImports(
+    '\\./.*',
+    `\\.\\./(${SHARED_WITH_ADS})`,
+    '\\.\\./\\.\\./(design-tokens|lib/ads/.*|device/network)',
+    'react|react-native|react-error-boundary|expo-router|lucide-react-native/.*',
+  ),
 };
 
 const restrict = (files, ...patterns) => ({
@@ -42,7 +54,10 @@ const iteratorHelper =
 module.exports = [
   { ignores: ['dist*/**', '.expo/**', 'ios/**', 'android/**', 'test-results/**'] },
   ...expo,
-  { files: ['*.js', 'plugins/**', 'scripts/**', 'bench/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', 'plugins/**', 'tests/tooling/**', 'scripts/**', 'bench/**', 'e2e/**'],
+    languageOptions: { globals: globals.node },
+  },
   {
     files: TESTS,
     languageOptions: { globals: globals.jest },
@@ -75,7 +90,7 @@ module.exports = [
   restrict(['src/store/**/*.ts'], from(['app', 'components', 'device'], oneWay)),
   restrict(['src/device/**/*.{ts,tsx}'], ...deviceRules),
   restrict(['src/lib/**/*.ts'], ...libRules),
-  restrict(['src/lib/ads/**/*.ts'], ...libRules, entryData),
-  restrict(['src/device/ad-*.ts'], ...deviceRules, entryData),
-  restrict(['src/components/ads/**/*.{ts,tsx}'], ...componentRules, entryData, from(['store'], entryData.message)),
+  restrict(['src/lib/ads/**/*.ts'], adWall.lib),
+  restrict(['src/device/ad-*.ts'], adWall.device),
+  restrict(['src/components/ads/**/*.{ts,tsx}'], adWall.components),
 ];
