@@ -24,6 +24,7 @@ import {
   tap,
   type,
   wait,
+  waitForSheet,
   leaveApp,
 } from './support/app';
 import { phone } from './support/phone';
@@ -109,6 +110,7 @@ describe('saving', () => {
     fireEvent.press(save);
     fireEvent.press(save);
     await wait();
+    await waitForSheet();
     expect(storedEntries()).toHaveLength(1);
     expect(screen).toHavePathname('/');
   });
@@ -194,6 +196,7 @@ describe('no lost typing', () => {
     await launch();
     await tap('Add lottery');
     await close();
+    await waitForSheet();
     expect(isEditorOpen()).toBe(false);
 
     await tap('Add lottery');

@@ -28,10 +28,13 @@ test('a tap from a cold start opens the detail once, and is not replayed at the 
   expect(screen).toHavePathname('/');
 });
 
-test('a tap while the app is on another screen leads back to the list', async () => {
+test.each([
+  ['tab', []],
+  ['screen', ['Manage categories']],
+])('a tap while the app is on another %s leads back to the list', async (_where, buttons) => {
   await launchAndDeliver();
   await goTo('Settings');
-  await tap('Manage categories');
+  for (const name of buttons) await tap(name);
   await tapReminder();
   await expectDetailOverList();
 });

@@ -61,11 +61,15 @@ export const setOnline = (isOnline: boolean) =>
 /** Android's Back goes to the newest listener first. */
 export const pressBack = () => happen(() => [...phone.listeners.back].reverse().some((listener) => listener()));
 
+export const waitForSheet = () => wait(300);
+
 type Name = string | RegExp;
 
 export async function press(element) {
+  const mayCloseSheet = isEditorOpen();
   fireEvent.press(element);
   await wait();
+  if (mayCloseSheet) await waitForSheet();
 }
 
 // A sheet leaves the screen beneath it in the tree, and comes after it.

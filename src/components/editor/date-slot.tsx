@@ -21,8 +21,8 @@ export function DateSlot({ kind }: { kind: DateKind }): ReactElement {
   const { field, fieldState } = useController<EntryForm, typeof name>({ name, rules: { deps: ['announceAt'] } });
   const deadlineAt = useWatch<EntryForm, 'deadlineAt'>({ name: 'deadlineAt' });
   const ms = field.value === null ? null : Date.parse(field.value);
-  // An announcement follows the deadline, so its picker starts on that day.
-  const startMs = Date.parse(dayOnlyInstant(deadlineAt ? Date.parse(deadlineAt) : nowMs));
+  // An announcement follows the deadline, so its picker starts on that day, unless that is past.
+  const startMs = Date.parse(dayOnlyInstant(Math.max(deadlineAt ? Date.parse(deadlineAt) : 0, nowMs)));
   return (
     <FormSlot name={name} label={label}>
       <MomentInput

@@ -1,8 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, outline, palette, space } from '../../design-tokens';
@@ -17,15 +17,26 @@ type Props = {
   onOpened: () => void;
   /** Called for every way of closing. Returns whether the sheet is really going. */
   onCloseWanted: () => boolean;
+  /** Setting this slides the sheet away, and then calls it. */
+  exit: (() => void) | null;
   children: ReactNode;
 };
 
 const FULL_HEIGHT = ['100%'];
+// Longer than a double tap: under Save lie the detail's Won and Lost.
+const EXIT_TIME = 300;
 
 /** A plain sheet in a transparent route: there is no present or dismiss call to get stuck. */
-export function EditorSheet({ title, onOpened, onCloseWanted, children }: Props): ReactElement {
+export function EditorSheet({ title, onOpened, onCloseWanted, exit, children }: Props): ReactElement {
   const sheet = useRef<BottomSheet>(null);
   const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!exit) return;
+    sheet.current?.close();
+    const timer = setTimeout(exit, EXIT_TIME);
+    return () => clearTimeout(timer);
+  }, [exit]);
 
   useFocusEffect(
     useCallback(() => {
@@ -39,7 +50,8 @@ export function EditorSheet({ title, onOpened, onCloseWanted, children }: Props)
 
   return (
     <View style={styles.fill} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onCloseWanted}>
-      <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onCloseWanted} />
+      {/* It takes taps and does nothing, or the second half of a double tap on Add would close the sheet. */}
+      <View style={styles.scrim} />
       <BottomSheet
         ref={sheet}
         snapPoints={FULL_HEIGHT}
@@ -57,7 +69,7 @@ export function EditorSheet({ title, onOpened, onCloseWanted, children }: Props)
         backgroundComponent={Paper}
         handleComponent={Handle}
         onChange={(index) => index === 0 && onOpened()}
-        onClose={() => onCloseWanted() || sheet.current?.expand()}
+        onClose={() => exit || onCloseWanted() || sheet.current?.expand()}
       >
         <LineUp spread style={styles.heading}>
           <AppText kind="title" role="heading">

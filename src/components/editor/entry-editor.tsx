@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
@@ -13,7 +12,7 @@ import { ActionButton } from '../action-button';
 import { Callout } from '../callout';
 import { DeleteEntry } from '../detail/delete-entry';
 import { PinnedBar } from '../frame/pinned-bar';
-import { goBack, openPaywall } from '../navigation';
+import { closeAllScreens, goBack, openPaywall } from '../navigation';
 import { QuestionDialog } from '../question-dialog';
 import { hideToast, showDone } from '../toasts';
 import { EditorFields } from './editor-fields';
@@ -30,6 +29,7 @@ export function EntryEditor({ editing }: { editing: Editing }): ReactElement {
   const endDraft = useDraftKeeping(editing, form);
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
+  const [exit, setExit] = useState<(() => void) | null>(null);
   const isBusy = useRef(false);
   useEffect(hideToast, []);
 
@@ -38,7 +38,7 @@ export function EntryEditor({ editing }: { editing: Editing }): ReactElement {
       isBusy.current = true;
       endDraft();
       Keyboard.dismiss();
-      navigate();
+      setExit(() => navigate);
     },
     [endDraft],
   );
@@ -57,8 +57,10 @@ export function EntryEditor({ editing }: { editing: Editing }): ReactElement {
     isBusy.current = true;
     const outcome = await dispatch(saveEntry(draftOf(editing, values)));
     if (outcome.ok) {
-      showDone('Saved.');
-      return leave();
+      return leave(() => {
+        goBack();
+        showDone('Saved.');
+      });
     }
     isBusy.current = false;
     setProblem(outcome.needsPremium ? null : outcome.message);
@@ -82,11 +84,12 @@ export function EntryEditor({ editing }: { editing: Editing }): ReactElement {
       title={editing.isNew ? 'New lottery' : 'Edit lottery'}
       onOpened={focusFirstBlank}
       onCloseWanted={closeIfUntouched}
+      exit={exit}
     >
       <FormProvider {...form}>
         <EditorFields editing={editing} scroller={scroller}>
           {!editing.isNew && (
-            <DeleteEntry id={editing.id} name={editing.saved.name} onDeleted={() => leave(router.dismissAll)} />
+            <DeleteEntry id={editing.id} name={editing.saved.name} onDeleted={() => leave(closeAllScreens)} />
           )}
         </EditorFields>
       </FormProvider>
