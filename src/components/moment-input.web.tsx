@@ -4,12 +4,16 @@ import { useRef, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { palette, size, space, typeScale } from '../design-tokens';
+import { toMinuteInstant } from '../lib/time/instant';
 import { clockText } from '../lib/time/labels';
 import { AppText } from './app-text';
 import { fieldBox } from './field-box';
 import { GlyphButton } from './glyph-button';
 import type { MomentInputProps } from './moment-input-props';
 import { useInputSeed } from './use-input-seed';
+
+// A half-filled date reads as empty. This one makes the form refuse it, where an empty one would be dropped unseen.
+const UNFINISHED = '0001-01-02';
 
 const dateOf = (ms: number | null): string => (ms === null ? '' : DateTime.fromMillis(ms).toFormat('yyyy-MM-dd'));
 
@@ -29,9 +33,11 @@ export function MomentInput({
   const hasDate = mode === 'datetime';
 
   function report(): void {
-    const date = hasDate ? dateInput.current?.value : dateOf(startMs);
+    const typedDate = dateInput.current?.validity.badInput ? UNFINISHED : dateInput.current?.value;
+    const date = hasDate ? typedDate : dateOf(startMs);
     const time = timeInput.current?.value || clockText(startMs);
-    const typed = date ? DateTime.fromISO(`${date}T${time}`).toMillis() : null;
+    // Cut as the form will cut it. While a year is being typed it is ancient, and its zone's offset has seconds.
+    const typed = date ? Date.parse(toMinuteInstant(DateTime.fromISO(`${date}T${time}`).toMillis())) : null;
     noteTyped(typed);
     onChange(typed);
   }
@@ -50,6 +56,7 @@ export function MomentInput({
             aria-label={spokenAs}
             defaultValue={dateOf(seed.value)}
             onChange={report}
+            onBlur={({ target }) => (target.validity.badInput || !target.value) && report()}
             style={INPUT}
           />
         )}
@@ -65,7 +72,7 @@ export function MomentInput({
           <GlyphButton glyph={X} spokenAs={`Clear ${spokenAs.toLowerCase()}`} onPress={() => onChange(null)} bare />
         )}
       </View>
-      {hasDate && text && (
+      {hasDate && ms !== null && ms > 0 && (
         <AppText kind="small" colour="quiet">
           {text}
         </AppText>

@@ -70,10 +70,10 @@ const readText = (text: string, problem: string | null): Reading<string> =>
 const optionalText = (limit: number): z.ZodType<string | null, string> =>
   readBy((text) => readText(text, lengthProblem(text, limit))).transform((text) => text || null);
 
-// A year typed as "27" is the year 27.
+// A browser takes a year typed as "27" for the year 27.
 const optionalDate = z
   .string()
-  .regex(/^2\d{3}-/, 'Check the year: it needs four digits, such as 2027.')
+  .regex(/^2\d{3}-/, 'Finish the date, with a four-digit year, or clear it.')
   .nullable();
 
 /** Every rule on what may be saved. It turns form text into an entry's values. */
