@@ -6,6 +6,16 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Back to whichever tab lies beneath. */
+export function closeAllScreens(): void {
+  if (router.canDismiss()) router.dismissAll();
+}
+
+export function goToList(): void {
+  closeAllScreens();
+  router.navigate('/');
+}
+
 export const openPaywall = (): void => router.navigate('/paywall');
 export const openEntry = (id: string): void => router.navigate({ pathname: '/entry/[id]', params: { id } });
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '../../design-tokens';
 import { ActionButton } from '../action-button';
 import { BlankSlate } from '../blank-slate';
+import { goToList } from '../navigation';
 import { StackPage } from './stack-page';
 
 type Props = { title?: string; hint?: string };
@@ -19,7 +19,7 @@ export function MissingPage({
     <View style={styles.opaque}>
       <StackPage title="Not found">
         <BlankSlate glyph={SearchX} title={title} hint={hint}>
-          <ActionButton title="Go to the list" onPress={() => router.dismissTo('/')} />
+          <ActionButton title="Go to the list" onPress={goToList} />
         </BlankSlate>
       </StackPage>
     </View>

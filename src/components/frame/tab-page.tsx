@@ -15,8 +15,8 @@ export function TabPage({ title, children }: { title: string; children: ReactNod
         <View style={styles.logo}>
           <Glyph of={Ticket} points={26} />
         </View>
-        <View style={styles.fill}>
-          <AppText kind="brand" maxFontSizeMultiplier={1.3}>
+        <View style={styles.names}>
+          <AppText kind="brand" maxFontSizeMultiplier={1}>
             Lottery Tracker
           </AppText>
           <AppText kind="overline" colour="quiet" role="heading" maxFontSizeMultiplier={1.3}>
@@ -32,6 +32,8 @@ export function TabPage({ title, children }: { title: string; children: ReactNod
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // As tall as the counter, so that the page does not shift when Premium removes that.
+  names: { flex: 1, minHeight: size.control, justifyContent: 'center' },
   logo: {
     ...outline.bold,
     ...depth.control,

@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -44,16 +43,12 @@ const CONFIG: ToastConfig = {
   card: ({ isVisible, props }) => isVisible && <ToastCard {...(props as ToastContent)} />,
 };
 
+// A slide would carry Undo across the button that was just tapped.
+const NO_SLIDE = { type: 'timing', duration: 0 } as const;
+
 export function ToastLayer(): ReactElement {
-  const duration = useReducedMotion() ? 0 : 200;
   const toast = (
-    <Toast
-      config={CONFIG}
-      position="bottom"
-      bottomOffset={0}
-      swipeable={false}
-      animationConfig={{ type: 'timing', duration }}
-    />
+    <Toast config={CONFIG} position="bottom" bottomOffset={0} swipeable={false} animationConfig={NO_SLIDE} />
   );
   // On iOS the editor is a native modal, which covers everything else in the root view.
   if (Platform.OS !== 'ios') return toast;

@@ -44,7 +44,14 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
         pressed && styles.pressed,
       ]}
     >
-      <AppText kind="strong">{name}</AppText>
+      <LineUp spread style={styles.heading}>
+        <AppText kind="strong">{name}</AppText>
+        {price && (
+          <AppText kind="amount" style={styles.price}>
+            {price}
+          </AppText>
+        )}
+      </LineUp>
       {storeName && (
         <LineUp gap="xs">
           <Glyph of={Store} points={size.smallIcon} colour="quiet" />
@@ -54,11 +61,6 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
       <LineUp wraps style={styles.facts}>
         <EntryBadges status={status} categoryName={categoryName} />
         {note && <Glyph of={StickyNote} points={size.smallIcon} colour="quiet" />}
-        {price && (
-          <AppText kind="amount" style={styles.price}>
-            {price}
-          </AppText>
-        )}
       </LineUp>
       <NextDate text={nextDate} countdown={countdown} />
       {followUp && <AppText kind="caption">{followUp}</AppText>}
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
   waiting: { backgroundColor: palette.yellowWash },
   pressed: { backgroundColor: palette.sand },
   facts: { marginVertical: 2, rowGap: space.xs },
-  price: { marginLeft: 'auto' },
+  heading: { alignItems: 'flex-start' },
+  price: { flexShrink: 0 },
 });

@@ -18,7 +18,7 @@ export function OwedLine(): ReactElement | null {
           {count === 1 ? 'If your application wins' : `If all ${counted(count, 'application')} win`}
           {unpriced > 0 && `\n${unpriced} without a price`}
         </AppText>
-        <AppText kind="amount">{yenText(yen)}</AppText>
+        <AppText kind="amount">{unpriced === count ? '—' : yenText(yen)}</AppText>
       </LineUp>
     </Card>
   );

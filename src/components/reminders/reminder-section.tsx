@@ -100,7 +100,7 @@ export function ReminderSection(): ReactElement {
           glyph={Lock}
           disc="yellow"
           title="Reminders are locked"
-          detail="Premium reminds you before deadlines and on announcement days, at times you choose"
+          detail="They come with Premium, at times you choose"
           onPress={openPaywall}
         />
       ) : (

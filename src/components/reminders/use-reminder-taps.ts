@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { watchReminders } from '../../device/notifications';
+import { goToList } from '../navigation';
 import { showToast } from '../toasts';
 
 /** Whatever was open makes way, so that Back leads to the list. An open editor leaves its draft there. */
 function showEntry(id: string): void {
-  router.dismissTo('/');
+  goToList();
   router.push({ pathname: '/entry/[id]', params: { id } });
 }
 

@@ -9,7 +9,7 @@ export type AdSource = { load(request: AdRequest): Promise<Ad | null> };
 export const AD_BEHAVIOURS = ['answers', 'slow', 'refuses', 'throws'] as const;
 export type AdBehaviour = (typeof AD_BEHAVIOURS)[number];
 
-const PLACEHOLDER: Ad = { headline: 'Your ad could be here', detail: 'A placeholder. Nothing was sent.' };
+const PLACEHOLDER: Ad = { headline: 'Your ad could be here', detail: 'This is a placeholder.' };
 const SLOW_ANSWER = 5 * SECOND;
 
 /** Makes no request of any kind. */
