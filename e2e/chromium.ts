@@ -13,3 +13,15 @@ export const launchOptions: LaunchOptions = {
     '--disable-sync',
   ],
 };
+
+const PORT = 8099;
+export const SERVED_AT = `http://localhost:${PORT}`;
+export const SERVE_COMMAND = `npx sirv dist --single --quiet --port ${PORT}`;
+
+export const PHONE = {
+  baseURL: SERVED_AT,
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Asia/Tokyo',
+};

@@ -1,0 +1,113 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+
+import { NOW, storedPairs, type Start } from '../tests/support/sample-data';
+import { SERVED_AT } from './chromium';
+
+export type Typed = Partial<
+  Record<
+    'Product name' | 'Store' | 'Application URL' | 'Price' | 'Memo' | 'Deadline' | 'Announcement' | 'Category',
+    string
+  >
+>;
+
+/** The app, driven as a user would. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  async launch(start: Start & { path?: string; now?: number } = {}): Promise<void> {
+    await this.page.clock.install({ time: start.now ?? NOW });
+    await this.page.goto('/metadata.json');
+    await this.page.evaluate(
+      (pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)),
+      storedPairs(start),
+    );
+    await this.page.goto(start.path ?? '/');
+  }
+
+  button = (name: string): Locator => this.page.getByRole('button', { name, exact: true });
+  field = (name: string): Locator => this.page.getByLabel(name, { exact: true }).filter({ visible: true });
+  text = (text: string | RegExp): Locator => this.page.getByText(text, { exact: true }).filter({ visible: true });
+  rows = (): Locator => this.page.getByTestId('entry-row').filter({ visible: true });
+  row = (name: string): Locator => this.rows().filter({ hasText: name });
+  banner = (): Locator => this.page.getByRole('region', { name: 'Advertisement' });
+  toast = (): Locator => this.page.getByTestId('toast');
+
+  tap = (name: string): Promise<void> => this.button(name).click();
+  choose = (name: string): Promise<void> => this.page.getByRole('radio', { name, exact: true }).click();
+  goTo = (tab: string): Promise<void> => this.page.getByRole('tab', { name: tab }).click();
+  confirm = (name: string): Promise<void> =>
+    this.page.getByTestId('dialog').getByRole('button', { name, exact: true }).click();
+
+  /** Dates are "2027-01-12" or "2027-01-12 18:00". */
+  async type(values: Typed): Promise<void> {
+    for (const [name, value] of Object.entries(values)) {
+      if (name === 'Category') {
+        await this.tap(name);
+        await this.choose(value);
+      } else if (name === 'Deadline' || name === 'Announcement') {
+        const [date, time] = value.split(' ');
+        await this.field(name).fill(date);
+        if (time) await this.field(`${name} time`).fill(time);
+      } else await this.field(name).fill(value);
+    }
+  }
+
+  async openEditor(): Promise<void> {
+    await this.tap('Add lottery');
+    await expect(this.field('Product name')).toBeFocused();
+  }
+
+  /** The browser's history moves back a moment after the screen does, and would undo a navigation made in between. */
+  async leaveBy(name: string): Promise<void> {
+    const before = this.page.url();
+    await this.tap(name);
+    await expect(this.page).not.toHaveURL(before);
+  }
+
+  save = (): Promise<void> => this.leaveBy('Save');
+
+  async add(values: Typed): Promise<void> {
+    await this.openEditor();
+    await this.type(values);
+    await this.save();
+  }
+
+  async pasteNotice(text: string): Promise<void> {
+    await this.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await this.page.evaluate((notice) => navigator.clipboard.writeText(notice), text);
+    await this.tap('Paste a notice');
+  }
+
+  async openUpcoming(): Promise<void> {
+    await this.goTo('Settings');
+    await this.tap('Upcoming reminders');
+  }
+
+  storedEntries(): Promise<Record<string, unknown>[]> {
+    return this.page.evaluate(() =>
+      Object.entries(localStorage).flatMap(([key, value]) =>
+        key.startsWith('lottery:entry:') ? [JSON.parse(value)] : [],
+      ),
+    );
+  }
+}
+
+/** Every test fails on a page error, or on a request that leaves this machine. */
+export const test = base.extend<{ app: App }>({
+  app: async ({ page, context }, provide) => {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(`Page error: ${error.message}`));
+    page.on('console', (message) => message.type() === 'error' && faults.push(`Console error: ${message.text()}`));
+    await context.route(
+      (url) => url.origin !== SERVED_AT,
+      (route) => {
+        faults.push(`Outside request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await provide(new App(page));
+    expect(faults).toEqual([]);
+  },
+});
+
+export { expect };

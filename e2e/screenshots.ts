@@ -1,0 +1,22 @@
+// `npm run screenshots`: every screen goes to test-results/screens/, and the README's to docs/screenshots/.
+import { test } from './app';
+import { tourAsFreeUser, tourAsPremiumUser } from './tour';
+
+const IN_README = ['active', 'paste', 'detail', 'win-card'];
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+]) {
+  for (const tour of [tourAsFreeUser, tourAsPremiumUser]) {
+    test(`${tour.name} at ${viewport.width}`, async ({ app, page }) => {
+      await page.setViewportSize(viewport);
+      await tour(app, async (screen) => {
+        await page.waitForTimeout(400);
+        await page.screenshot({ path: `test-results/screens/${viewport.width}-${screen}.png` });
+        if (viewport.width === 390 && IN_README.includes(screen))
+          await page.screenshot({ path: `docs/screenshots/${screen}.png` });
+      });
+    });
+  }
+}

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions, PHONE, SERVE_COMMAND, SERVED_AT } from './e2e/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions, actionTimeout: 15_000 },
+  webServer: { command: SERVE_COMMAND, url: SERVED_AT },
+});
