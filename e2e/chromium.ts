@@ -16,7 +16,15 @@ export const launchOptions: LaunchOptions = {
 
 const PORT = 8099;
 export const SERVED_AT = `http://localhost:${PORT}`;
-export const SERVE_COMMAND = `npx sirv dist --single --quiet --port ${PORT}`;
+/** For `node`: serves the web build, with index.html for any other path. */
+export const SERVE_ARGUMENTS = [
+  'node_modules/sirv-cli/bin.js',
+  'dist',
+  '--single',
+  '--no-logs',
+  '--port',
+  String(PORT),
+];
 
 export const PHONE = {
   baseURL: SERVED_AT,

@@ -1,21 +1,17 @@
-// Fails when a Hermes bundle in dist-phone/ is too large, or was built with the test store on.
+// Fails when a Hermes bundle is too large, or was built with the test store on.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
 
-const MAX_BYTES = 7_500_000;
+import { MAX_BUNDLE_BYTES, phoneBundles } from './phone-bundles';
 
-for (const platform of ['ios', 'android']) {
-  const folder = `dist-phone/_expo/static/js/${platform}`;
-  const [file] = readdirSync(folder).filter((name) => name.endsWith('.hbc'));
-  const bundle = readFileSync(`${folder}/${file}`);
+for (const { platform, bytes } of phoneBundles()) {
   assert(
-    bundle.length <= MAX_BYTES,
-    `The ${platform} bundle has ${bundle.length} bytes, over the limit of ${MAX_BYTES}.`,
+    bytes.length <= MAX_BUNDLE_BYTES,
+    `The ${platform} bundle has ${bytes.length} bytes, over ${MAX_BUNDLE_BYTES}.`,
   );
-  // See src/device/services.ts.
+  // src/device/services.ts leaves one of these two words in the bundle.
   assert(
-    bundle.includes('billing:none') && !bundle.includes('billing:test-store'),
+    bytes.includes('billing:none') && !bytes.includes('billing:test-store'),
     `The ${platform} bundle has the test store on.`,
   );
-  console.log(`${platform}: ${(bundle.length / 1e6).toFixed(2)} MB, test store off`);
+  console.log(`${platform}: ${(bytes.length / 1e6).toFixed(2)} MB, test store off`);
 }
