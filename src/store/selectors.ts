@@ -1,11 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { categoryOf, type Category } from '../lib/categories/category';
-import { inActiveOrder } from '../lib/entries/active-order';
 import { isWorthOffering } from '../lib/entries/draft';
 import type { Entry } from '../lib/entries/entry';
 import { followUpFor } from '../lib/entries/follow-up';
-import { findEntry, type Ledger } from '../lib/entries/ledger';
+import { findEntry, inActiveOrder, type Ledger } from '../lib/entries/ledger';
 import { rankStores } from '../lib/entries/store-suggestions';
 import { hasRoomForEntry, isPremiumAt, type Entitlement } from '../lib/premium/entitlement';
 import type { Blocker } from '../lib/reminders/outlook';

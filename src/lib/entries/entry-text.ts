@@ -1,5 +1,6 @@
 import { announcementText, dayText, momentText } from '../time/labels';
-import { awaitedKind, awaitedMs, type DateKind, type Entry, type Status } from './entry';
+import { awaitedMs, type DateKind, type Entry, type Status } from './entry';
+import { isDecided } from './status';
 
 export const STATUS_TITLES: Record<Status, string> = {
   interested: 'Interested',
@@ -14,8 +15,9 @@ export function dateText(kind: DateKind, ms: number, nowMs: number): string {
 
 /** The one date that matters to an entry as it stands. */
 export function nextDateText(entry: Entry, nowMs: number): string {
-  const kind = awaitedKind(entry.status);
-  if (!kind) return entry.resultAt ? `Decided ${dayText(Date.parse(entry.resultAt), nowMs)}` : 'Decided';
+  if (isDecided(entry.status))
+    return entry.resultAt ? `Decided ${dayText(Date.parse(entry.resultAt), nowMs)}` : 'Decided';
+  const kind = entry.status === 'interested' ? 'deadline' : 'announce';
   const ms = awaitedMs(entry);
   if (ms === null) return kind === 'deadline' ? 'No deadline set' : 'No announcement date set';
   return `${kind === 'deadline' ? 'Closes' : 'Results'} ${dateText(kind, ms, nowMs)}`;

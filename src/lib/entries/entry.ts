@@ -26,15 +26,14 @@ export type Entry = z.infer<typeof entrySchema>;
 export type EntryDates = Pick<Entry, 'status' | 'deadlineAt' | 'announceAt'>;
 export type DateKind = 'deadline' | 'announce';
 
-/** Which date an entry is waiting for, whether or not that date is known. */
-export function awaitedKind(status: Status): DateKind | null {
-  if (status === 'interested') return 'deadline';
-  return status === 'applied' ? 'announce' : null;
+/** The date that an entry is waiting for. */
+export function awaitedAt({ status, deadlineAt, announceAt }: EntryDates): string | null {
+  if (status === 'interested') return deadlineAt;
+  return status === 'applied' ? announceAt : null;
 }
 
 export function awaitedMs(entry: EntryDates): number | null {
-  const kind = awaitedKind(entry.status);
-  const instant = kind && (kind === 'deadline' ? entry.deadlineAt : entry.announceAt);
+  const instant = awaitedAt(entry);
   return instant ? Date.parse(instant) : null;
 }
 

@@ -1,24 +1,29 @@
-import type { Entry } from './entry';
+import { placeFor } from '../sorted';
+import { toInstant } from '../time/instant';
+import { DAY } from '../time/spans';
+import { awaitedAt, type Entry } from './entry';
 import { isDecided } from './status';
 
 /**
- * All entries, in two parts. Results pile up for years while few entries are active, so saving an active entry
- * never touches the results, and the results are kept in their display order rather than sorted again.
+ * All entries, in two parts that are each kept in order rather than sorted again. Results pile up for years while
+ * few entries are active, so saving an active entry never touches the results.
  */
 export type Ledger = { active: Entry[]; decided: Entry[] };
 
-const descending = (a: string, b: string): number => Number(a < b) - Number(a > b);
+const AFTER_ANY_DATE = '~';
 
-function newestResultFirst(a: Entry, b: Entry): number {
-  return (
-    descending(a.resultAt ?? '', b.resultAt ?? '') || descending(a.createdAt, b.createdAt) || descending(a.id, b.id)
-  );
-}
+const ascending = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
+const oldestFirst = (a: Entry, b: Entry): number => ascending(a.createdAt, b.createdAt) || ascending(a.id, b.id);
+
+const ORDERS: Record<keyof Ledger, (a: Entry, b: Entry) => number> = {
+  active: (a, b) => ascending(awaitedAt(a) ?? AFTER_ANY_DATE, awaitedAt(b) ?? AFTER_ANY_DATE) || oldestFirst(a, b),
+  decided: (a, b) => ascending(b.resultAt ?? '', a.resultAt ?? '') || oldestFirst(b, a),
+};
 
 export function ledgerOf(entries: Entry[]): Ledger {
   return {
-    active: entries.filter((entry) => !isDecided(entry.status)),
-    decided: entries.filter((entry) => isDecided(entry.status)).sort(newestResultFirst),
+    active: entries.filter((entry) => !isDecided(entry.status)).sort(ORDERS.active),
+    decided: entries.filter((entry) => isDecided(entry.status)).sort(ORDERS.decided),
   };
 }
 
@@ -36,8 +41,19 @@ export function withoutEntry(ledger: Ledger, id: string): Ledger {
 }
 
 export function withEntry(ledger: Ledger, entry: Entry): Ledger {
-  const { active, decided } = withoutEntry(ledger, entry.id);
-  if (!isDecided(entry.status)) return { active: [...active, entry], decided };
-  const older = decided.findIndex((other) => newestResultFirst(entry, other) < 0);
-  return { active, decided: decided.toSpliced(older < 0 ? decided.length : older, 0, entry) };
+  const rest = withoutEntry(ledger, entry.id);
+  const part = isDecided(entry.status) ? 'decided' : 'active';
+  return { ...rest, [part]: rest[part].toSpliced(placeFor(entry, rest[part], ORDERS[part]), 0, entry) };
+}
+
+/** Lotteries missed over a day ago move behind the upcoming ones, so as not to bury today's. Undated ones stay last. */
+export function inActiveOrder(active: Entry[], nowMs: number): Entry[] {
+  const missedBefore = toInstant(nowMs - DAY);
+  const [current, missed, undated]: [Entry[], Entry[], Entry[]] = [[], [], []];
+  for (const entry of active) {
+    const at = awaitedAt(entry);
+    if (at === null) undated.push(entry);
+    else (entry.status === 'interested' && at < missedBefore ? missed : current).push(entry);
+  }
+  return current.concat(missed, undated);
 }

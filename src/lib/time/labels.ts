@@ -10,7 +10,8 @@ const twoDigits = (value: number): string => String(value).padStart(2, '0');
 const clockOf = (date: DateTime): string => `${twoDigits(date.hour)}:${twoDigits(date.minute)}`;
 
 function dayOf(date: DateTime, nowMs: number | undefined): string {
-  const isThisYear = nowMs !== undefined && DateTime.fromMillis(nowMs).year === date.year;
+  const isThisYear =
+    nowMs !== undefined && (nowMs === date.toMillis() || DateTime.fromMillis(nowMs).year === date.year);
   return `${WEEKDAYS[date.weekday - 1]} ${date.day} ${MONTHS[date.month - 1]}${isThisYear ? '' : ` ${date.year}`}`;
 }
 
