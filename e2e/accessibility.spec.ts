@@ -10,7 +10,10 @@ function smallTargets() {
       'button, input, textarea, a, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]',
     ),
   ]
-    .filter((control) => control.checkVisibility() && getComputedStyle(control).display !== 'inline')
+    .filter(
+      (control) =>
+        control.checkVisibility({ visibilityProperty: true }) && getComputedStyle(control).display !== 'inline',
+    )
     .filter(
       (control) => Math.min(control.getBoundingClientRect().width, control.getBoundingClientRect().height) < 43.9,
     )
@@ -24,7 +27,9 @@ function cutOffText() {
   return [...document.querySelectorAll('[dir=auto]:not(input, textarea)')]
     .filter(
       (text) =>
-        text.checkVisibility() && !text.closest('[aria-hidden=true], [role=region]') && !scrollsSideways(text),
+        text.checkVisibility({ visibilityProperty: true }) &&
+        !text.closest('[aria-hidden=true], [role=region]') &&
+        !scrollsSideways(text),
     )
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();

@@ -1,4 +1,4 @@
-import { anEntry, japan } from '../tests/support/sample-data';
+import { anEntry, japan, someEntries } from '../tests/support/sample-data';
 import { expect, test } from './app';
 import { NOTICE } from './tour';
 
@@ -129,4 +129,24 @@ test('markup in an entry stays text', async ({ app, page }) => {
   await app.rows().click();
   await expect(app.text(markup)).toHaveCount(3);
   await expect(page.locator('img')).toHaveCount(0);
+});
+
+test('a list that is covered keeps its place, and mounts no more rows', async ({ app, page }) => {
+  await app.launch({
+    premium: true,
+    entries: someEntries(400, (index) => ({ status: index % 2 ? 'lost' : 'applied' })),
+  });
+  await app.goTo('Results');
+  await app.goTo('Active');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 3000);
+  const list = page.getByTestId('entry-list').first();
+  await expect(list).toHaveJSProperty('scrollTop', 3000);
+  await page.waitForTimeout(300);
+  await page.mouse.click(200, 400);
+  await app.tap('Won');
+  await page.clock.fastForward('02:00');
+  await app.leaveBy('Back');
+  await expect(list).toHaveJSProperty('scrollTop', 3000);
+  expect(await page.getByTestId('entry-row').count()).toBeLessThan(50);
 });

@@ -1,11 +1,11 @@
-import { TabList, Tabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from 'expo-router/ui';
+import { TabList, Tabs, TabSlot, TabTrigger, type TabSlotProps, type TabTriggerSlotProps } from 'expo-router/ui';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner, depth, outline, palette, space } from '../../design-tokens';
@@ -41,11 +41,23 @@ function TabCell({
   );
 }
 
+/** A tab that is not in front keeps its layout. Taken out of it, a list measures its rows as 0 and mounts them all. */
+const renderTab: TabSlotProps['renderFn'] = (tab, { isFocused, loaded }) =>
+  isFocused || loaded ? (
+    <View
+      aria-hidden={!isFocused}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isFocused && styles.behind]}
+    >
+      {tab.render()}
+    </View>
+  ) : null;
+
 export function MainTabs(): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm);
   return (
     <Tabs style={styles.fill}>
-      <TabSlot style={styles.slot} />
+      <TabSlot style={styles.slot} detachInactiveScreens={false} renderFn={renderTab} />
       <TabList role="tablist" style={[styles.bar, { paddingBottom }]}>
         {DESTINATIONS.map(({ title, href, glyph }) => (
           <TabTrigger key={title} name={title} href={href} asChild>
@@ -60,6 +72,11 @@ export function MainTabs(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   slot: { flexShrink: 1, flexBasis: 0 },
+  behind: {
+    opacity: 0,
+    pointerEvents: 'none',
+    ...(Platform.select({ web: { visibility: 'hidden' } }) as ViewStyle),
+  },
   bar: {
     paddingTop: space.sm,
     paddingHorizontal: space.sm,
