@@ -93,6 +93,12 @@ function amountsOf(text: string, inherited: number | undefined): Amount[] {
   });
 }
 
+/** "5,500円 価格 800円 送料": read the usual way round, each label would name the wrong amount. */
+function mayHaveLabelsAfter(amounts: Amount[]): boolean {
+  const closingWord = /^ (\S{2,5})(?: |$)/.exec(amounts.at(-1)?.figure.after ?? '')?.[1] ?? '';
+  return amounts.length > 1 && amounts[0]?.rank === RANK.unlabelled && rankOfWords(closingWord) !== undefined;
+}
+
 function findAmounts(lines: Line[]): Amount[] {
   // A label covers the lines under it, such as one for each kind of seat.
   let inherited: number | undefined;
@@ -102,7 +108,7 @@ function findAmounts(lines: Line[]): Amount[] {
     const amounts = amountsOf(text, leavesFees ? undefined : inherited);
     const isHeading = amounts.length === 0 && text.length <= LONGEST_HEADING && !/[:】]./.test(text);
     inherited = isHeading ? rankOfWords(text) : amounts.find(({ rank }) => rank > RANK.unlabelled)?.rank;
-    return amounts;
+    return mayHaveLabelsAfter(amounts) ? amounts.map((amount) => ({ ...amount, isOpenEnded: true })) : amounts;
   });
 }
 

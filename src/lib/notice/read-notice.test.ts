@@ -252,3 +252,12 @@ test('no text makes it throw, and what it finds can be saved', () => {
     { seed: 1, numRuns: 1500 },
   );
 });
+
+test.each([
+  ['抽選販売\n5,500円 価格 800円 送料', null],
+  ['抽選販売 5,500円 価格 800円 送料 2/10 締切', null],
+  ['抽選販売\n800円 送料 5,500円 価格', null],
+  ['抽選販売\n価格 5,500円 送料 800円 手数料 別途', 5500],
+])('labels that follow their amounts give no wrong price: %j', (text, priceYen) => {
+  expect(readNotice(text, Date.parse('2027-01-06T12:00:00+09:00')).priceYen).toBe(priceYen);
+});
