@@ -184,9 +184,10 @@ describe('paste a notice', () => {
     ]);
   });
 
-  test('only empty fields are filled, and one Undo takes back all but the user’s own typing', async () => {
+  test('only empty fields are filled, and one Undo takes back all pastes, but not the user’s own typing', async () => {
     await openEditor();
     await type({ 'Product name': 'Mine', Memo: 'note' });
+    await paste(NOTICE);
     await paste(NOTICE);
     await tap('Keep the text as the memo');
     expect(field('Memo')).toHaveDisplayValue(`note\n\n${NOTICE}`);

@@ -6,8 +6,6 @@ import { FORM_KEYS, type EntryForm } from '../../lib/entries/entry-form';
 import type { NoticeFill } from '../../lib/entries/notice-fill';
 import type { FieldScroller } from './use-field-scroller';
 
-export const NOTHING_FILLED: NoticeFill = { values: {}, marks: {} };
-
 export type EditorTools = { scroller: FieldScroller; filled: NoticeFill };
 
 export const EditorContext = createContext<EditorTools | null>(null);

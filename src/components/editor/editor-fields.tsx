@@ -3,11 +3,12 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../design-tokens';
+import { NOTHING_FILLED } from '../../lib/entries/notice-fill';
 import type { Editing } from '../../store/editing';
 import { Callout } from '../callout';
 import { CategorySlot } from './category-slot';
 import { DateSlot } from './date-slot';
-import { EditorContext, NOTHING_FILLED } from './editor-context';
+import { EditorContext } from './editor-context';
 import { LinkSlot } from './link-slot';
 import { MemoSlot } from './memo-slot';
 import { PasteNotice } from './paste-notice';
@@ -34,7 +35,7 @@ export function EditorFields({ editing, scroller, children }: Props): ReactEleme
       >
         <View ref={holdContent} collapsable={false} style={styles.fields}>
           {editing.isResumed && <Callout glyph={FilePen} message="Your unsaved draft has been restored." />}
-          <PasteNotice onFilled={setFilled} />
+          <PasteNotice setFilled={setFilled} />
           <TextSlot name="name" label="Product name" next="storeName" />
           <CategorySlot />
           <StoreSlot />

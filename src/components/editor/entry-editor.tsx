@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { entryFormSchema, FORM_KEYS, type EntryForm } from '../../lib/entries/entry-form';
 import type { Editing } from '../../store/editing';
@@ -72,6 +72,7 @@ export function EntryEditor({ editing }: { editing: Editing }): ReactElement {
     if (!first) return;
     form.setFocus(first);
     scroller.reveal(first);
+    AccessibilityInfo.announceForAccessibility(errors[first]?.message ?? '');
   }
 
   function focusFirstBlank(): void {

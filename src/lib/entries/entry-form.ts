@@ -95,4 +95,3 @@ export const entryFormSchema = formTextSchema
     // Checked even when another field is wrong, so that one Save shows every error.
     { path: ['announceAt'], message: 'Announcement must be after the deadline.', when: () => true },
   );
-export type FormValues = z.output<typeof entryFormSchema>;

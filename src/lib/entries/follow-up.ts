@@ -3,7 +3,7 @@ import { isDayOnly } from '../time/labels';
 import { awaitedMs, type EntryDates } from './entry';
 
 export const ASK_APPLIED = 'Did you apply?';
-export const ASK_RESULT = 'Did you win?';
+const ASK_RESULT = 'Did you win?';
 
 /** What an entry asks of the user once its date has come. */
 export function followUpFor(

@@ -3,40 +3,52 @@ import type { Notice, NoticeDate } from '../notice/read-notice';
 import type { FormChanges } from './draft';
 import { FORM_KEYS, MAX_LENGTH, type EntryForm, type FormKey } from './entry-form';
 
-/** What a pasted notice put into the form, and a line for each field that says where it came from. */
-export type NoticeFill = { values: FormChanges; marks: Partial<Record<FormKey, string>> };
+/** What pasted notices put into the form, what stood there before, and a line that says where each came from. */
+export type NoticeFill = { values: FormChanges; replaced: FormChanges; marks: Partial<Record<FormKey, string>> };
 
-const CHECK_THIS = 'From the notice. Check it.';
+export const NOTHING_FILLED: NoticeFill = { values: {}, replaced: {}, marks: {} };
+
 const FILLABLE = ['name', 'storeName', 'url', 'priceYen', 'deadlineAt', 'announceAt'] as const;
 
-const quoted = (source: NoticeDate, remark = ''): string => `From “${source.words}”${remark}. Check it.`;
+export function joinFills(earlier: NoticeFill, later: NoticeFill): NoticeFill {
+  return {
+    values: { ...earlier.values, ...later.values },
+    replaced: { ...earlier.replaced, ...later.replaced },
+    marks: { ...earlier.marks, ...later.marks },
+  };
+}
+
+function fillOf(form: EntryForm, key: FormKey, text: string, mark: string): NoticeFill {
+  return { values: { [key]: text }, replaced: { [key]: form[key] }, marks: { [key]: mark } };
+}
+
+function markFor(key: FormKey, { deadlineSource, announceSource }: Notice): string {
+  const sources: Partial<Record<FormKey, NoticeDate | null>> = {
+    deadlineAt: deadlineSource,
+    announceAt: announceSource,
+  };
+  const source = sources[key];
+  if (!source) return 'From the notice. Check it.';
+  return `From “${source.words}”${key === 'deadlineAt' && !source.timeGiven ? ', time not given' : ''}. Check it.`;
+}
 
 /** Only empty fields are filled. */
 export function fillFromNotice(form: EntryForm, notice: Notice): NoticeFill {
-  const { deadlineSource, announceSource } = notice;
-  const dateMarks: NoticeFill['marks'] = {
-    deadlineAt: deadlineSource
-      ? quoted(deadlineSource, deadlineSource.timeGiven ? '' : ', time not given')
-      : undefined,
-    announceAt: announceSource ? quoted(announceSource) : undefined,
-  };
-  const fill: NoticeFill = { values: {}, marks: {} };
-  for (const key of FILLABLE) {
-    const found = notice[key];
-    if (found === null || trimText(form[key] ?? '')) continue;
-    fill.values[key] = String(found);
-    fill.marks[key] = dateMarks[key] ?? CHECK_THIS;
-  }
-  return fill;
+  return FILLABLE.filter((key) => notice[key] !== null && !trimText(form[key] ?? ''))
+    .map((key) => fillOf(form, key, String(notice[key]), markFor(key, notice)))
+    .reduce(joinFills, NOTHING_FILLED);
+}
+
+/** Puts the notice beneath the memo. Null where it would not fit, or is there already. */
+export function fillMemo(form: EntryForm, noticeText: string): NoticeFill | null {
+  const joined = [form.memo, noticeText].map(trimText).filter(Boolean).join('\n\n');
+  const isWanted = lengthOf(joined) <= MAX_LENGTH.memo && !form.memo.includes(trimText(noticeText));
+  return isWanted ? fillOf(form, 'memo', joined, 'The notice’s text.') : null;
 }
 
 /** Takes back what was filled, except where the user has typed over it since. */
-export function undoOf({ values }: NoticeFill, before: EntryForm, now: EntryForm): FormChanges {
-  return Object.fromEntries(FORM_KEYS.filter((key) => values[key] === now[key]).map((key) => [key, before[key]]));
-}
-
-/** The memo with the notice beneath it, or null where that would not fit. */
-export function memoWithNotice(memo: string, noticeText: string): string | null {
-  const joined = [memo, noticeText].map(trimText).filter(Boolean).join('\n\n');
-  return lengthOf(joined) <= MAX_LENGTH.memo ? joined : null;
+export function undoOf({ values, replaced }: NoticeFill, form: EntryForm): FormChanges {
+  return Object.fromEntries(
+    FORM_KEYS.filter((key) => values[key] === form[key]).map((key) => [key, replaced[key]]),
+  );
 }
