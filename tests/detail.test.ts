@@ -1,4 +1,18 @@
-import { comeBackAfter, confirm, launch, press, screen, shows, storedEntries, tap, wait } from './support/app';
+import { router } from 'expo-router';
+
+import {
+  deleteShownEntry,
+  happen,
+  comeBackAfter,
+  confirm,
+  launch,
+  press,
+  screen,
+  shows,
+  storedEntries,
+  tap,
+  wait,
+} from './support/app';
 import { phone } from './support/phone';
 import { anEntry, inHours, japan } from './support/sample-data';
 
@@ -94,4 +108,11 @@ test.each([
 ])('an applied entry asks for the result when %s', async (_case, announced, isAsked) => {
   await show({ status: 'applied', announceAt: japan(announced) });
   expect(shows('Did you win?')).toBe(isAsked);
+});
+
+test('a detail left beneath another screen does not go on showing a deleted entry', async () => {
+  await show({});
+  await happen(() => router.push('/entry/a'));
+  await deleteShownEntry();
+  expect(shows('This entry no longer exists')).toBe(true);
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { corner, outline, palette, space, type Colour } from '../design-tokens';
@@ -19,6 +19,7 @@ type Props = {
 
 /** A row of a settings group. Without `onPress` it only informs. */
 export function MenuItem({ glyph, disc = 'green', title, detail, onPress, isOn }: Props): ReactElement {
+  const detailId = useId();
   const content = (end?: ReactNode): ReactElement => (
     <>
       <View style={[styles.disc, { backgroundColor: palette[disc] }]}>
@@ -26,7 +27,7 @@ export function MenuItem({ glyph, disc = 'green', title, detail, onPress, isOn }
       </View>
       <View style={styles.words}>
         <AppText kind="strong">{title}</AppText>
-        <AppText kind="small" colour="quiet">
+        <AppText id={detailId} kind="small" colour="quiet">
           {detail}
         </AppText>
       </View>
@@ -46,6 +47,7 @@ export function MenuItem({ glyph, disc = 'green', title, detail, onPress, isOn }
       aria-label={title}
       aria-checked={isOn}
       accessibilityHint={detail}
+      aria-describedby={detailId}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { size, space } from '../design-tokens';
 import { AppText } from './app-text';
@@ -21,20 +21,20 @@ type Props = {
 /** Looks like an input, and opens a picker. */
 export function PickerBox({ spokenAs, glyph, text, isOpen, isInvalid, onPress, after }: Props): ReactElement {
   const shown = text ?? 'Not set';
-  // A browser allows no value on a button.
-  const spokenValue = Platform.OS === 'web' ? { 'aria-description': shown } : { 'aria-valuetext': shown };
+  const valueId = useId();
   return (
     <View style={[fieldBox.box, isOpen && fieldBox.focused, isInvalid && fieldBox.invalid]}>
       <Pressable
         role="button"
         aria-label={spokenAs}
         aria-expanded={isOpen}
-        {...spokenValue}
+        accessibilityValue={{ text: shown }}
+        aria-describedby={valueId}
         onPress={() => onPress()}
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         <Glyph of={glyph} points={18} />
-        <AppText kind="input" colour={text ? 'ink' : 'quiet'}>
+        <AppText id={valueId} kind="input" colour={text ? 'ink' : 'quiet'}>
           {shown}
         </AppText>
       </Pressable>

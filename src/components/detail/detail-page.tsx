@@ -1,12 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { DateKind, Entry } from '../../lib/entries/entry';
 import { dateText } from '../../lib/entries/entry-text';
 import { momentText } from '../../lib/time/labels';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectEntry, selectNow } from '../../store/selectors';
 import { ActionButton } from '../action-button';
 import { Card } from '../card';
@@ -56,9 +56,12 @@ function EntryDetail({ entry }: { entry: Entry }): ReactElement {
 
 export function DetailPage(): ReactElement | null {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const store = useAppStore();
   const entry = useAppSelector((state) => selectEntry(state, id));
   // An entry deleted from here stays on show while the screen slides away, rather than flash "not found".
+  // One deleted elsewhere is gone when the screen comes back into view.
   const [lastSeen, setLastSeen] = useState(entry);
   if (entry && entry !== lastSeen) setLastSeen(entry);
+  useFocusEffect(useCallback(() => setLastSeen(selectEntry(store.getState(), id)), [store, id]));
   return lastSeen?.id === id ? <EntryDetail key={id} entry={lastSeen} /> : <MissingPage />;
 }
