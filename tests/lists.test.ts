@@ -2,6 +2,8 @@ import { palette } from '../src/design-tokens';
 import {
   add,
   choose,
+  field,
+  fireEvent,
   goTo,
   launch,
   openRow,
@@ -14,7 +16,7 @@ import {
   type,
   wait,
 } from './support/app';
-import { anEntry, inDays, inHours, japan } from './support/sample-data';
+import { anEntry, inDays, inHours, japan, someEntries } from './support/sample-data';
 
 test('Active sorts by the awaited date: just overdue, upcoming, long missed, undated', async () => {
   await launch({
@@ -153,3 +155,13 @@ test.each(['/entry/gone', '/edit?id=gone', '/win-card/gone', '/no/such/page'])(
     expect(screen).toHavePathname('/');
   },
 );
+
+test('a search that was prepared on focus finds an entry deep in a long list', async () => {
+  const entries = [anEntry({ name: 'Needle', status: 'lost' }), ...someEntries(450, () => ({ status: 'lost' }))];
+  await launch({ entries, path: '/results' });
+  fireEvent(field('Search'), 'focus');
+  await wait();
+  await type({ Search: 'needle' });
+  await wait();
+  expect(rowNames()).toEqual(['Needle']);
+});

@@ -54,7 +54,11 @@ export function ActivePage(): ReactElement {
                 <DraftOffers />
                 <ReminderNotice />
                 {hasEntries && (
-                  <SearchBox query={filter.query} onChange={(query) => setFilter({ ...filter, query })} />
+                  <SearchBox
+                    entries={entries}
+                    query={filter.query}
+                    onChange={(query) => setFilter({ ...filter, query })}
+                  />
                 )}
                 {hasEntries && <FilterChips filter={filter} onChange={setFilter} />}
                 <OwedLine />

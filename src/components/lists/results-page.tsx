@@ -28,7 +28,11 @@ export function ResultsPage(): ReactElement {
         top={
           entries.length > 0 && (
             <>
-              <SearchBox query={filter.query} onChange={(query) => setFilter({ ...filter, query })} />
+              <SearchBox
+                entries={entries}
+                query={filter.query}
+                onChange={(query) => setFilter({ ...filter, query })}
+              />
               <OneOf
                 spokenAs="Result"
                 options={SEGMENTS}

@@ -1,18 +1,25 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
+import type { Entry } from '../../lib/entries/entry';
+import { prepareSearch } from '../../lib/entries/search';
 import { Glyph } from '../glyph';
 import { GlyphButton } from '../glyph-button';
 import { TextBox } from '../text-box';
 
-export function SearchBox({ query, onChange }: { query: string; onChange: (query: string) => void }): ReactElement {
+type Props = { entries: Entry[]; query: string; onChange: (query: string) => void };
+
+export function SearchBox({ entries, query, onChange }: Props): ReactElement {
+  const [isInUse, setIsInUse] = useState(false);
+  useEffect(() => (isInUse ? prepareSearch(entries) : undefined), [isInUse, entries]);
   return (
     <TextBox
       spokenAs="Search"
       placeholder="Name, store, memo or site"
       value={query}
       onChangeText={onChange}
+      onFocus={() => setIsInUse(true)}
       autoCapitalize="none"
       returnKeyType="search"
       before={<Glyph of={Search} points={18} />}

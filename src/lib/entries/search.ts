@@ -12,6 +12,18 @@ const searchText = oncePerEntry(({ name, storeName, memo, url }) =>
   matchKey([name, storeName, memo, url && linkHost(url)].join('\u0000')),
 );
 
+const ENTRIES_PER_SLICE = 200;
+
+/** Works out the search texts in small slices, so that the first key does not wait for them all. Returns its cancel. */
+export function prepareSearch(entries: Entry[]): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  (function prepareFrom(start: number): void {
+    entries.slice(start, start + ENTRIES_PER_SLICE).forEach(searchText);
+    if (start + ENTRIES_PER_SLICE < entries.length) timer = setTimeout(prepareFrom, 0, start + ENTRIES_PER_SLICE);
+  })(0);
+  return () => clearTimeout(timer);
+}
+
 /** Every word of the query must occur in the name, the store, the memo or the link's host. */
 export function filterEntries(entries: Entry[], filter: EntryFilter, categories: Category[]): Entry[] {
   const words = filter.query.split(/\s+/).map(matchKey).filter(Boolean);
