@@ -105,6 +105,14 @@ export async function tourAsFreeUser(app: App, visit: Visit): Promise<void> {
   await app.page.goto('/entry/gone');
   await expect(app.text('This entry no longer exists')).toBeVisible();
   await visit('missing');
+
+  const draft = { id: 'new', isNew: true, changes: { name: '星巡りの魔女 デッキセット' } };
+  await app.launch({ premium: japan('2026-12-01T12:00'), records: { 'entry:cut': '{"id', 'draft:new': draft } });
+  await expect(app.text(/^Premium has ended/)).toBeVisible();
+  await visit('notices');
+  await app.launch({ records: { format: '2' } });
+  await expect(app.text(/^Update the app/)).toBeVisible();
+  await visit('newer-format');
 }
 
 export async function tourAsPremiumUser(app: App, visit: Visit): Promise<void> {

@@ -11,7 +11,7 @@ export function LineUp({ gap = 'sm', wraps = false, spread = false, style, ...vi
     <View
       {...view}
       style={[
-        { flexDirection: 'row', alignItems: 'center', gap: space[gap] },
+        { flexDirection: 'row', alignItems: 'center', columnGap: space[gap], rowGap: space[gap] },
         wraps && { flexWrap: 'wrap' },
         spread && { justifyContent: 'space-between' },
         style,

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: palette.sand },
   chosen: { backgroundColor: palette.green },
-  grows: { flexGrow: 1 },
+  grows: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -89,6 +89,6 @@ export function CategoryCard({ category, position, count }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flex: 1, minWidth: 72 },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });
