@@ -165,3 +165,10 @@ test('a search that was prepared on focus finds an entry deep in a long list', a
   await wait();
   expect(rowNames()).toEqual(['Needle']);
 });
+
+test('direction marks and soft hyphens from a copied page hide no entry from search', async () => {
+  await launch({ entries: [anEntry({ name: 'Sky\u00adline', storeName: '\u202aSole\u202c Yard' }), anEntry()] });
+  await type({ Search: 'skyline soleyard' });
+  await wait();
+  expect(rows()).toHaveLength(1);
+});

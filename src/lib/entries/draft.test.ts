@@ -41,6 +41,7 @@ test('whatever the editor saves can be stored, and reopens and saves unchanged',
 
 test.each([
   [{ name: ' \u200b　' }, 'Enter the product name.'],
+  [{ name: '\u202a\u00ad\u202c' }, 'Enter the product name.'],
   [{ name: 'a', deadlineAt: '0027-01-12T14:59:00.000Z' }, 'Finish the date, with a four-digit year, or clear it.'],
 ])('%j is refused with its cause', (changes, message) => {
   expect(applyDraft({ id: 'a', isNew: true, changes }, undefined, NOW)).toEqual({ ok: false, message });

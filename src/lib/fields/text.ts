@@ -1,8 +1,8 @@
+import { INVISIBLE_CHARACTERS } from './pasted-characters';
 import { groupDigits } from './wording';
 
-const INVISIBLE = '\\u200b\\u200c\\u200e\\u200f\\u2060\\ufeff';
-const BLANK = new RegExp(`[\\s${INVISIBLE}]`);
-const IGNORED_IN_MATCHING = new RegExp(`[\\s${INVISIBLE}]+`, 'g');
+const BLANK = new RegExp(`[\\s${INVISIBLE_CHARACTERS}]`);
+const IGNORED_IN_MATCHING = new RegExp(`[\\s${INVISIBLE_CHARACTERS}]+`, 'g');
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
