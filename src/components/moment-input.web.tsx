@@ -4,7 +4,7 @@ import { useRef, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { palette, size, space, typeScale } from '../design-tokens';
-import { toMinuteInstant } from '../lib/time/instant';
+import { cutToMinute } from '../lib/time/instant';
 import { clockText } from '../lib/time/labels';
 import { AppText } from './app-text';
 import { fieldBox } from './field-box';
@@ -37,7 +37,7 @@ export function MomentInput({
     const date = hasDate ? typedDate : dateOf(startMs);
     const time = timeInput.current?.value || clockText(startMs);
     // Cut as the form will cut it. While a year is being typed it is ancient, and its zone's offset has seconds.
-    const typed = date ? Date.parse(toMinuteInstant(DateTime.fromISO(`${date}T${time}`).toMillis())) : null;
+    const typed = date ? cutToMinute(DateTime.fromISO(`${date}T${time}`).toMillis()) : null;
     noteTyped(typed);
     onChange(typed);
   }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 /** A link or a reminder can open a screen with nothing behind it. */
 export function goBack(): void {
@@ -17,7 +17,11 @@ export function goToList(): void {
 }
 
 export const openPaywall = (): void => router.navigate('/paywall');
-export const openEntry = (id: string): void => router.navigate({ pathname: '/entry/[id]', params: { id } });
+
+const entryHref = (id: string): Href => ({ pathname: '/entry/[id]', params: { id } });
+export const openEntry = (id: string): void => router.navigate(entryHref(id));
+/** Always a new screen on top, whatever is open. */
+export const pushEntry = (id: string): void => router.push(entryHref(id));
 
 /** `id` names an entry or a draft; with `isNew`, the entry to be. */
 export type EditorParams = { id?: string; isNew?: '1'; copyOf?: string };

@@ -2,12 +2,13 @@ import type { Draft } from '../lib/entries/draft';
 import { draftKey } from '../lib/storage/stored-format';
 import { commit, done, type Outcome } from './commit';
 import { draftDropped, draftKept } from './events';
+import { selectDraft } from './selectors';
 import type { Thunk } from './types';
 
 /** A step of a commit: makes storage hold what state now holds, so that a write still queued cannot revive a draft. */
 function storeDraft(id: string): Thunk<Promise<Outcome>> {
   return async (_dispatch, getState, { records }) => {
-    const draft = getState().data.drafts.find((each) => each.id === id);
+    const draft = selectDraft(getState(), id);
     return done(await (draft ? records.write([[draftKey(id), draft]]) : records.remove(draftKey(id))));
   };
 }
@@ -21,7 +22,7 @@ export function keepDraft(draft: Draft): Thunk<Promise<Outcome>> {
 
 export function dropDraft(id: string): Thunk<Promise<Outcome>> {
   return async (dispatch, getState) => {
-    if (!getState().data.drafts.some((draft) => draft.id === id)) return done(undefined);
+    if (!selectDraft(getState(), id)) return done(undefined);
     dispatch(draftDropped(id));
     return dispatch(commit(storeDraft(id)));
   };

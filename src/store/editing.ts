@@ -1,6 +1,6 @@
 import { changesForAnotherStore, formWith, isWorthOffering } from '../lib/entries/draft';
 import type { EntryForm } from '../lib/entries/entry-form';
-import { selectEntry, selectHasRoom } from './selectors';
+import { selectDraft, selectEntry, selectHasRoom } from './selectors';
 import type { RootState } from './types';
 
 /** What an editor works from. It is fixed when the editor opens. */
@@ -21,7 +21,8 @@ type Wish = { id: string; isNew: boolean; copyOf?: string };
 
 export function beginEditing(state: RootState, wish: Wish): Editing | 'missing' | 'no-room' {
   const entry = selectEntry(state, wish.id);
-  const draft = state.data.drafts.find((each) => each.id === wish.id && isWorthOffering(each, entry));
+  const kept = selectDraft(state, wish.id);
+  const draft = kept && isWorthOffering(kept, entry) ? kept : undefined;
   if (!entry && !draft && !wish.isNew) return 'missing';
   // A draft opens even with no room: only saving it needs a slot.
   if (!entry && !draft && !selectHasRoom(state)) return 'no-room';

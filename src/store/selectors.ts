@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { categoryOf, type Category } from '../lib/categories/category';
-import { isWorthOffering } from '../lib/entries/draft';
+import { isWorthOffering, type Draft } from '../lib/entries/draft';
 import type { Entry } from '../lib/entries/entry';
 import { followUpFor } from '../lib/entries/follow-up';
 import { findEntry, inActiveOrder, type Ledger } from '../lib/entries/ledger';
@@ -20,6 +20,9 @@ export const selectDecided = (state: RootState): Entry[] => state.data.ledger.de
 export const selectEntryCount = (state: RootState): number =>
   selectActive(state).length + selectDecided(state).length;
 export const selectEntry = (state: RootState, id: string): Entry | undefined => findEntry(state.data.ledger, id);
+
+export const selectDraft = (state: RootState, id: string): Draft | undefined =>
+  state.data.drafts.find((draft) => draft.id === id);
 
 export const selectCategories = (state: RootState): Category[] => state.data.preferences.categories;
 export const selectCategory = (state: RootState, id: string): Category => categoryOf(selectCategories(state), id);

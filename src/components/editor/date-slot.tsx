@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import type { DateKind } from '../../lib/entries/entry';
 import type { EntryForm } from '../../lib/entries/entry-form';
 import { dateText } from '../../lib/entries/entry-text';
-import { dayOnlyInstant, toMinuteInstant } from '../../lib/time/instant';
+import { asDayOnly, cutToMinute, toInstant } from '../../lib/time/instant';
 import { useAppSelector } from '../../store/hooks';
 import { selectNow } from '../../store/selectors';
 import { MomentInput } from '../moment-input';
@@ -22,7 +22,7 @@ export function DateSlot({ kind }: { kind: DateKind }): ReactElement {
   const deadlineAt = useWatch<EntryForm, 'deadlineAt'>({ name: 'deadlineAt' });
   const ms = field.value === null ? null : Date.parse(field.value);
   // An announcement follows the deadline, so its picker starts on that day, unless that is past.
-  const startMs = Date.parse(dayOnlyInstant(Math.max(deadlineAt ? Date.parse(deadlineAt) : 0, nowMs)));
+  const startMs = asDayOnly(Math.max(deadlineAt ? Date.parse(deadlineAt) : 0, nowMs));
   return (
     <FormSlot name={name} label={label}>
       <MomentInput
@@ -32,7 +32,7 @@ export function DateSlot({ kind }: { kind: DateKind }): ReactElement {
         text={ms === null ? null : dateText(kind, ms, nowMs)}
         startMs={startMs}
         isInvalid={fieldState.invalid}
-        onChange={(picked) => field.onChange(picked === null ? null : toMinuteInstant(picked))}
+        onChange={(picked) => field.onChange(picked === null ? null : toInstant(cutToMinute(picked)))}
       />
     </FormSlot>
   );

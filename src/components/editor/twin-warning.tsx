@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { entriesAtStore, twinByLink, twinByName } from '../../lib/entries/twins'
 import { useAppSelector } from '../../store/hooks';
 import { selectAllEntries } from '../../store/selectors';
 import { Callout } from '../callout';
+import { pushEntry } from '../navigation';
 import { useTypedLink } from './use-typed-link';
 
 /** Warns, without blocking, that another entry looks like the same lottery. */
@@ -27,9 +27,7 @@ export function TwinWarning({ id }: { id: string }): ReactElement | null {
       mood="waiting"
       glyph={Copy}
       message={`“${twin.name}” (${twin.status}) has the same ${byLink ? 'link' : 'name and store'}. Applying twice can void both.`}
-      actions={[
-        { title: 'Show it', onPress: () => router.push({ pathname: '/entry/[id]', params: { id: twin.id } }) },
-      ]}
+      actions={[{ title: 'Show it', onPress: () => pushEntry(twin.id) }]}
     />
   );
 }

@@ -1,14 +1,13 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { watchReminders } from '../../device/notifications';
-import { goToList } from '../navigation';
+import { goToList, pushEntry } from '../navigation';
 import { showToast } from '../toasts';
 
 /** Whatever was open makes way, so that Back leads to the list. An open editor leaves its draft there. */
 function showEntry(id: string): void {
   goToList();
-  router.push({ pathname: '/entry/[id]', params: { id } });
+  pushEntry(id);
 }
 
 /** Use it where storage has loaded and the router is mounted: the tap that launched the app is handled at once. */

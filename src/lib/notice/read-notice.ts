@@ -1,4 +1,5 @@
 import { knownStoreFor } from '../fields/known-stores';
+import { toInstant } from '../time/instant';
 import { chooseDates } from './dates/choose-dates';
 import type { Moment } from './dates/moments';
 import { findEntryLink } from './entry-link';
@@ -37,7 +38,7 @@ const NOTHING_FOUND: Notice = {
   announceSource: null,
 };
 
-const isoOf = (moment: Moment | null): string | null => moment && new Date(moment.instant).toISOString();
+const isoOf = (moment: Moment | null): string | null => moment && toInstant(moment.instant);
 const sourceOf = (moment: Moment | null): NoticeDate | null =>
   moment && { words: moment.words, timeGiven: moment.timeGiven };
 

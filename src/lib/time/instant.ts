@@ -14,12 +14,12 @@ export function toInstant(ms: number): string {
 }
 
 /** Pickers can keep stray seconds, which would make two times that look equal compare unequal. */
-export function toMinuteInstant(ms: number): string {
-  return toInstant(Math.floor(ms / MINUTE) * MINUTE);
+export function cutToMinute(ms: number): number {
+  return Math.floor(ms / MINUTE) * MINUTE;
 }
 
-export function dayOnlyInstant(ms: number): string {
-  return toMinuteInstant(DateTime.fromMillis(ms).set(DAY_ONLY).toMillis());
+export function asDayOnly(ms: number): number {
+  return cutToMinute(DateTime.fromMillis(ms).set(DAY_ONLY).toMillis());
 }
 
 export function atClockTime(ms: number, clockTime: string): number {

@@ -1,11 +1,11 @@
-import { calendarOf, type DayNumber, dayNumber, MS_PER_DAY, parseWords } from './days';
+import { DAY, MINUTE } from '../../time/spans';
+import { calendarOf, type DayNumber, dayNumber, parseWords } from './days';
 
 export const MINUTES_PER_DAY = 1440;
 export const LAST_MINUTE = MINUTES_PER_DAY - 1;
 export const JAPAN = 'JST';
 
 const JAPAN_OFFSET = 540;
-const MS_PER_MINUTE = 60_000;
 // Any day on which no zone changes its clocks.
 const QUIET_DAY = dayNumber(2020, 1, 15);
 const ZONE_SPELLINGS: [RegExp, string][] = [
@@ -56,12 +56,12 @@ export function instantOf(day: DayNumber, minutes: number, zone: string): number
   const { year, month, date } = calendarOf(day);
   if (zone === '') return new Date(year, month - 1, date, 0, minutes).getTime();
   const offset = zoneOffset(zone, day);
-  return offset === null ? null : day * MS_PER_DAY + (minutes - offset) * MS_PER_MINUTE;
+  return offset === null ? null : day * DAY + (minutes - offset) * MINUTE;
 }
 
 /** The calendar day of an instant in a named zone, or else in the device's. */
 export function dayAt(instant: number, zone: string): DayNumber {
-  const named = zone === '' ? null : zoneOffset(zone, Math.floor(instant / MS_PER_DAY));
+  const named = zone === '' ? null : zoneOffset(zone, Math.floor(instant / DAY));
   const offset = named ?? -new Date(instant).getTimezoneOffset();
-  return Math.floor((instant + offset * MS_PER_MINUTE) / MS_PER_DAY);
+  return Math.floor((instant + offset * MINUTE) / DAY);
 }

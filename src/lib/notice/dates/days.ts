@@ -1,6 +1,7 @@
 import { casual as english } from 'chrono-node/en';
 import { casual as japanese, type ParsedResult } from 'chrono-node/ja';
 
+import { DAY } from '../../time/spans';
 import type { NoticeKind } from '../notice-kind';
 
 /** A calendar day in no zone, counted from 1970-01-01. */
@@ -14,7 +15,6 @@ export type DayContext = {
   kind: NoticeKind;
 };
 
-export const MS_PER_DAY = 86_400_000;
 const WEEKDAYS = [/日|sun/i, /月|mon/i, /火|tue/i, /水|wed/i, /木|thu/i, /金|fri/i, /土|sat/i];
 const RESPELLED: Record<string, string> = { あす: '明日', 明後日: 'overmorrow', あさって: 'overmorrow' };
 // Days from today. Anything further is a slip of the pen, or no date at all.
@@ -23,7 +23,7 @@ const FURTHEST_WITHOUT_YEAR = 300;
 const LIKELY_DAYS = { back: 30, ahead: 90 };
 
 export function calendarOf(day: DayNumber): { year: number; month: number; date: number; weekday: number } {
-  const utc = new Date(day * MS_PER_DAY);
+  const utc = new Date(day * DAY);
   return {
     year: utc.getUTCFullYear(),
     month: utc.getUTCMonth() + 1,
@@ -33,7 +33,7 @@ export function calendarOf(day: DayNumber): { year: number; month: number; date:
 }
 
 export function dayNumber(year: number, month: number, date: number): DayNumber {
-  return Date.UTC(year, month - 1, date) / MS_PER_DAY;
+  return Date.UTC(year, month - 1, date) / DAY;
 }
 
 function existingDay(year: number, month: number, date: number): DayNumber[] {
